@@ -1,0 +1,5 @@
+export const DOCUMENT_KINDS = ['receipt', 'warranty', 'contract', 'manual', 'other'] as const
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number]
+
+export const SERVICE_TYPES = ['repair', 'service', 'install'] as const
+export type ServiceType = (typeof SERVICE_TYPES)[number]

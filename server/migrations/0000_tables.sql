@@ -1,0 +1,271 @@
+CREATE TYPE "public"."document_kind" AS ENUM('receipt', 'warranty', 'contract', 'manual', 'other');--> statement-breakpoint
+CREATE TYPE "public"."mime_type" AS ENUM('image/jpeg', 'image/png', 'image/heic', 'application/pdf');--> statement-breakpoint
+CREATE TYPE "public"."membership_status" AS ENUM('invited', 'active', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."role" AS ENUM('owner', 'manager', 'editor', 'viewer');--> statement-breakpoint
+CREATE TYPE "public"."property_type" AS ENUM('house', 'flat', 'commercial');--> statement-breakpoint
+CREATE TYPE "public"."service_type" AS ENUM('repair', 'service', 'install');--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"email_verified_at" timestamp (3) with time zone,
+	"password_hash" text,
+	"display_name" text NOT NULL,
+	"default_currency" char(3) NOT NULL,
+	"is_digest_enabled" boolean DEFAULT true NOT NULL,
+	"deletion_requested_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "document_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "document_links_document_id_item_id_unique" UNIQUE("document_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"kind" "document_kind" NOT NULL,
+	"title" text NOT NULL,
+	"storage_key" uuid NOT NULL,
+	"mime" "mime_type" NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"uploaded_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"mime" "mime_type" NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"sha256" text NOT NULL,
+	"uploaded_by" uuid,
+	"unreferenced_since" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"category_id" uuid,
+	"category_name" text,
+	"brand_id" uuid,
+	"brand_name" text,
+	"room" text,
+	"purchase_date" date,
+	"price" numeric(12, 2),
+	"currency" char(3) NOT NULL,
+	"seller" text,
+	"serial" text,
+	"model_number" text,
+	"notes" text,
+	"photo_key" uuid,
+	"warranty_months" integer,
+	"warranty_end" date,
+	"has_lifetime_warranty" boolean DEFAULT false NOT NULL,
+	"effective_warranty_end" date GENERATED ALWAYS AS (case when has_lifetime_warranty then null else coalesce(warranty_end, (purchase_date + make_interval(months => warranty_months))::date) end) STORED,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "brands" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "categories" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "property_groups" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"user_id" uuid,
+	"invite_email" text NOT NULL,
+	"role" "role" NOT NULL,
+	"status" "membership_status" NOT NULL,
+	"invited_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "property_preferences" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"group_id" uuid,
+	"muted" boolean DEFAULT false NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "property_preferences_user_id_property_id_unique" UNIQUE("user_id","property_id")
+);
+--> statement-breakpoint
+CREATE TABLE "properties" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"type" "property_type" NOT NULL,
+	"address" text,
+	"notes" text,
+	"cover_key" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "service_attachments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"service_record_id" uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "service_attachments_service_record_id_document_id_unique" UNIQUE("service_record_id","document_id")
+);
+--> statement-breakpoint
+CREATE TABLE "service_records" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"schedule_id" uuid,
+	"date" date NOT NULL,
+	"type" "service_type" NOT NULL,
+	"title" text,
+	"provider" text,
+	"cost" numeric(12, 2),
+	"currency" char(3) NOT NULL,
+	"notes" text,
+	"created_by" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "service_schedules" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"interval_months" integer NOT NULL,
+	"next_due_date" date NOT NULL,
+	"provider" text,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "changes" (
+	"scope_id" uuid NOT NULL,
+	"table_name" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "changes_record_id_table_name_scope_id_pk" PRIMARY KEY("record_id","table_name","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "database_epoch" (
+	"epoch" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "scopes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"operation" text NOT NULL,
+	"result" json,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limit_windows" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"request_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_id_scopes_id_fk" FOREIGN KEY ("id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_links" ADD CONSTRAINT "document_links_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_links" ADD CONSTRAINT "document_links_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_links" ADD CONSTRAINT "document_links_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_storage_key_files_id_fk" FOREIGN KEY ("storage_key") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_brand_id_brands_id_fk" FOREIGN KEY ("brand_id") REFERENCES "public"."brands"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_photo_key_files_id_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "brands" ADD CONSTRAINT "brands_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "categories" ADD CONSTRAINT "categories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "property_groups" ADD CONSTRAINT "property_groups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "property_preferences" ADD CONSTRAINT "property_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "property_preferences" ADD CONSTRAINT "property_preferences_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "property_preferences" ADD CONSTRAINT "property_preferences_group_id_property_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."property_groups"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "properties" ADD CONSTRAINT "properties_id_scopes_id_fk" FOREIGN KEY ("id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "properties" ADD CONSTRAINT "properties_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "properties" ADD CONSTRAINT "properties_cover_key_files_id_fk" FOREIGN KEY ("cover_key") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_attachments" ADD CONSTRAINT "service_attachments_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_attachments" ADD CONSTRAINT "service_attachments_service_record_id_service_records_id_fk" FOREIGN KEY ("service_record_id") REFERENCES "public"."service_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_attachments" ADD CONSTRAINT "service_attachments_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_records" ADD CONSTRAINT "service_records_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_records" ADD CONSTRAINT "service_records_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_records" ADD CONSTRAINT "service_records_schedule_id_service_schedules_id_fk" FOREIGN KEY ("schedule_id") REFERENCES "public"."service_schedules"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_records" ADD CONSTRAINT "service_records_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_schedules" ADD CONSTRAINT "service_schedules_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_schedules" ADD CONSTRAINT "service_schedules_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "changes" ADD CONSTRAINT "changes_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "document_links_item_id_index" ON "document_links" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "document_links_property_id_index" ON "document_links" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "documents_property_id_id_index" ON "documents" USING btree ("property_id","id");--> statement-breakpoint
+CREATE INDEX "documents_storage_key_index" ON "documents" USING btree ("storage_key");--> statement-breakpoint
+CREATE INDEX "files_uploaded_by_index" ON "files" USING btree ("uploaded_by");--> statement-breakpoint
+CREATE INDEX "items_property_id_id_index" ON "items" USING btree ("property_id","id");--> statement-breakpoint
+CREATE INDEX "items_category_id_index" ON "items" USING btree ("category_id");--> statement-breakpoint
+CREATE INDEX "items_brand_id_index" ON "items" USING btree ("brand_id");--> statement-breakpoint
+CREATE INDEX "items_photo_key_index" ON "items" USING btree ("photo_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "brands_unique_name" ON "brands" USING btree ("user_id",lower("name"));--> statement-breakpoint
+CREATE UNIQUE INDEX "categories_unique_name" ON "categories" USING btree ("user_id",lower("name"));--> statement-breakpoint
+CREATE UNIQUE INDEX "property_groups_unique_name" ON "property_groups" USING btree ("user_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "memberships_property_id_index" ON "memberships" USING btree ("property_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_one_active_per_user" ON "memberships" USING btree ("user_id","property_id") WHERE "memberships"."status" = 'active';--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_one_owner" ON "memberships" USING btree ("property_id") WHERE "memberships"."role" = 'owner' and "memberships"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "property_preferences_property_id_index" ON "property_preferences" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "properties_owner_id_index" ON "properties" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "properties_cover_key_index" ON "properties" USING btree ("cover_key");--> statement-breakpoint
+CREATE INDEX "service_attachments_document_id_index" ON "service_attachments" USING btree ("document_id");--> statement-breakpoint
+CREATE INDEX "service_attachments_property_id_index" ON "service_attachments" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "service_records_property_id_id_index" ON "service_records" USING btree ("property_id","id");--> statement-breakpoint
+CREATE INDEX "service_records_item_id_index" ON "service_records" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "service_records_schedule_id_index" ON "service_records" USING btree ("schedule_id");--> statement-breakpoint
+CREATE INDEX "service_schedules_property_id_id_index" ON "service_schedules" USING btree ("property_id","id");--> statement-breakpoint
+CREATE INDEX "service_schedules_item_id_index" ON "service_schedules" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "changes_scope_id_version_index" ON "changes" USING btree ("scope_id","version");

@@ -1,0 +1,15 @@
+import type { Dependencies } from '@/dependencies'
+import { cleanUpFiles } from '@/modules/files/cleanUp'
+import { deleteExpiredRateLimits } from '@/security/rateLimit'
+
+interface DailyJob {
+  /** The hour of the day in UTC. */
+  hour: number
+  run: (dependencies: Dependencies) => Promise<void>
+}
+
+/** Each job derives its work from the current state, so one run catches up after missed days. */
+export const dailyJobs: Record<string, DailyJob> = {
+  clean_up_files: { hour: 3, run: cleanUpFiles },
+  delete_expired_rate_limits: { hour: 3, run: deleteExpiredRateLimits },
+}

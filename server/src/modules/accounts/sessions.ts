@@ -1,0 +1,34 @@
+import { eq } from 'drizzle-orm'
+import type { Queryable } from '@/database/connection'
+import { createToken, hashToken } from '@/security/tokens'
+import { userColumns } from './repository'
+import type { Session, User } from './schemas'
+import { sessions, users } from './tables'
+
+export async function createSession(
+  database: Queryable,
+  user: User,
+  now: string,
+): Promise<Session> {
+  const token = createToken()
+  await database
+    .insert(sessions)
+    .values({ token_hash: hashToken(token), user_id: user.id, created_at: now })
+  return { token, user }
+}
+
+export async function findSessionUser(
+  database: Queryable,
+  token: string,
+): Promise<User | undefined> {
+  const [user] = await database
+    .select(userColumns)
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.user_id))
+    .where(eq(sessions.token_hash, hashToken(token)))
+  return user
+}
+
+export async function deleteSession(database: Queryable, token: string): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.token_hash, hashToken(token)))
+}

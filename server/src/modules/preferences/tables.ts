@@ -1,0 +1,23 @@
+import { boolean, index, pgTable, unique, uuid } from 'drizzle-orm/pg-core'
+import { instant } from '@/database/columns'
+import { users } from '@/modules/accounts/tables'
+import { propertyGroups } from '@/modules/labels/tables'
+import { properties } from '@/modules/properties/tables'
+
+/** One user's settings for one property: its named group and whether its alerts are muted. */
+export const propertyPreferences = pgTable(
+  'property_preferences',
+  {
+    id: uuid().primaryKey(),
+    user_id: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    property_id: uuid()
+      .notNull()
+      .references(() => properties.id, { onDelete: 'cascade' }),
+    group_id: uuid().references(() => propertyGroups.id, { onDelete: 'set null' }),
+    muted: boolean().notNull().default(false),
+    updated_at: instant().notNull(),
+  },
+  (table) => [unique().on(table.user_id, table.property_id), index().on(table.property_id)],
+)

@@ -1,0 +1,90 @@
+import {
+  char,
+  date,
+  index,
+  integer,
+  numeric,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core'
+import { SERVICE_TYPES } from '@domain/inventory'
+import { instant, MONEY_PRECISION } from '@/database/columns'
+import { users } from '@/modules/accounts/tables'
+import { documents } from '@/modules/documents/tables'
+import { items } from '@/modules/items/tables'
+import { properties } from '@/modules/properties/tables'
+
+export const serviceType = pgEnum('service_type', SERVICE_TYPES)
+
+/** A recurring service of one item, such as a yearly gas check. */
+export const serviceSchedules = pgTable(
+  'service_schedules',
+  {
+    id: uuid().primaryKey(),
+    property_id: uuid()
+      .notNull()
+      .references(() => properties.id, { onDelete: 'cascade' }),
+    item_id: uuid()
+      .notNull()
+      .references(() => items.id, { onDelete: 'cascade' }),
+    title: text().notNull(),
+    interval_months: integer().notNull(),
+    next_due_date: date().notNull(),
+    provider: text(),
+    updated_at: instant().notNull(),
+  },
+  (table) => [index().on(table.property_id, table.id), index().on(table.item_id)],
+)
+
+export const serviceRecords = pgTable(
+  'service_records',
+  {
+    id: uuid().primaryKey(),
+    property_id: uuid()
+      .notNull()
+      .references(() => properties.id, { onDelete: 'cascade' }),
+    item_id: uuid()
+      .notNull()
+      .references(() => items.id, { onDelete: 'cascade' }),
+    schedule_id: uuid().references(() => serviceSchedules.id, { onDelete: 'set null' }),
+    date: date().notNull(),
+    type: serviceType().notNull(),
+    title: text(),
+    provider: text(),
+    cost: numeric(MONEY_PRECISION),
+    currency: char({ length: 3 }).notNull(),
+    notes: text(),
+    created_by: uuid().references(() => users.id, { onDelete: 'set null' }),
+    updated_at: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.property_id, table.id),
+    index().on(table.item_id),
+    index().on(table.schedule_id),
+  ],
+)
+
+export const serviceAttachments = pgTable(
+  'service_attachments',
+  {
+    id: uuid().primaryKey(),
+    property_id: uuid()
+      .notNull()
+      .references(() => properties.id, { onDelete: 'cascade' }),
+    service_record_id: uuid()
+      .notNull()
+      .references(() => serviceRecords.id, { onDelete: 'cascade' }),
+    document_id: uuid()
+      .notNull()
+      .references(() => documents.id, { onDelete: 'cascade' }),
+    updated_at: instant().notNull(),
+  },
+  (table) => [
+    unique().on(table.service_record_id, table.document_id),
+    index().on(table.document_id),
+    index().on(table.property_id),
+  ],
+)
