@@ -2,12 +2,14 @@ import type { FastifyInstance } from 'fastify'
 import { accountRoutes } from './accounts/routes'
 import { fileRoutes } from './files/routes'
 import { healthRoutes } from './health/routes'
+import { linkRoutes } from './links/routes'
 import { propertyRoutes } from './properties/routes'
 import { syncRoutes } from './sync/routes'
 
 export async function registerRoutes(app: FastifyInstance): Promise<void> {
   await app.register(healthRoutes)
   await app.register(accountRoutes)
+  await app.register(linkRoutes)
   await app.register(propertyRoutes)
   await app.register(fileRoutes)
   await app.register(syncRoutes)
