@@ -33,7 +33,7 @@ export const linkRoutes: FastifyPluginAsyncTypebox = async (app) => {
         response: { 200: HtmlPage },
       },
     },
-    (request, reply) => {
+    async (request, reply) => {
       const path = APP_PATH.test(request.params['*']) ? request.params['*'] : ''
       const query = new URLSearchParams(request.query).toString()
       const appUrl = `${APP_URL_SCHEME}://${path}${query && `?${query}`}`
