@@ -10,6 +10,7 @@ export const MAX_LABEL_LENGTH = 40
 export const MAX_TEXT_LENGTH = 200
 export const MAX_ADDRESS_LENGTH = 500
 export const MAX_BATCH_SIZE = 1000
+export const MAX_SELECTION_SIZE = 10_000
 export const MIN_PASSWORD_LENGTH = 8
 export const MAX_PASSWORD_LENGTH = 200
 

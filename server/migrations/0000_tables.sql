@@ -116,13 +116,13 @@ CREATE TABLE "memberships" (
 );
 --> statement-breakpoint
 CREATE TABLE "property_preferences" (
-	"id" uuid PRIMARY KEY NOT NULL,
+	"id" uuid GENERATED ALWAYS AS (property_id) STORED NOT NULL,
 	"user_id" uuid NOT NULL,
 	"property_id" uuid NOT NULL,
 	"group_id" uuid,
 	"muted" boolean DEFAULT false NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "property_preferences_user_id_property_id_unique" UNIQUE("user_id","property_id")
+	CONSTRAINT "property_preferences_user_id_property_id_pk" PRIMARY KEY("user_id","property_id")
 );
 --> statement-breakpoint
 CREATE TABLE "properties" (
@@ -259,6 +259,7 @@ CREATE INDEX "memberships_property_id_index" ON "memberships" USING btree ("prop
 CREATE UNIQUE INDEX "memberships_one_active_per_user" ON "memberships" USING btree ("user_id","property_id") WHERE "memberships"."status" = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_one_owner" ON "memberships" USING btree ("property_id") WHERE "memberships"."role" = 'owner' and "memberships"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "property_preferences_property_id_index" ON "property_preferences" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "property_preferences_group_id_index" ON "property_preferences" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "properties_owner_id_index" ON "properties" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "properties_cover_key_index" ON "properties" USING btree ("cover_key");--> statement-breakpoint
 CREATE INDEX "service_attachments_document_id_index" ON "service_attachments" USING btree ("document_id");--> statement-breakpoint

@@ -1,8 +1,12 @@
 import type { FastifyInstance } from 'fastify'
 import { accountRoutes } from './accounts/routes'
+import { documentRoutes } from './documents/routes'
 import { fileRoutes } from './files/routes'
 import { healthRoutes } from './health/routes'
 import { linkRoutes } from './links/routes'
+import { itemRoutes } from './items/routes'
+import { labelRoutes } from './labels/routes'
+import { preferenceRoutes } from './preferences/routes'
 import { propertyRoutes } from './properties/routes'
 import { syncRoutes } from './sync/routes'
 
@@ -11,6 +15,10 @@ export async function registerRoutes(app: FastifyInstance): Promise<void> {
   await app.register(accountRoutes)
   await app.register(linkRoutes)
   await app.register(propertyRoutes)
+  await app.register(preferenceRoutes)
+  await app.register(labelRoutes)
+  await app.register(itemRoutes)
+  await app.register(documentRoutes)
   await app.register(fileRoutes)
   await app.register(syncRoutes)
 }

@@ -1,6 +1,7 @@
 import { eq, getTableColumns } from 'drizzle-orm'
 import type { Queryable } from '@/database/connection'
 import { getSingleRow, matchesAnyId } from '@/database/queries'
+import { insertDefaultCategories } from '@/modules/labels/resolution'
 import { insertScope } from '@/modules/sync/scopes'
 import type { User } from './schemas'
 import { users } from './tables'
@@ -13,7 +14,9 @@ export async function insertUser(
   values: typeof users.$inferInsert,
 ): Promise<User> {
   await insertScope(transaction, values.id)
-  return getSingleRow(await transaction.insert(users).values(values).returning(userColumns))
+  const user = getSingleRow(await transaction.insert(users).values(values).returning(userColumns))
+  await insertDefaultCategories(transaction, user.id, values.created_at)
+  return user
 }
 
 export async function findCredentials(

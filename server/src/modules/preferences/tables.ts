@@ -1,4 +1,5 @@
-import { boolean, index, pgTable, unique, uuid } from 'drizzle-orm/pg-core'
+import { sql } from 'drizzle-orm'
+import { boolean, index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core'
 import { instant } from '@/database/columns'
 import { users } from '@/modules/accounts/tables'
 import { propertyGroups } from '@/modules/labels/tables'
@@ -8,7 +9,10 @@ import { properties } from '@/modules/properties/tables'
 export const propertyPreferences = pgTable(
   'property_preferences',
   {
-    id: uuid().primaryKey(),
+    /** Unique within the user's scope only. Two offline devices derive the same value. */
+    id: uuid()
+      .notNull()
+      .generatedAlwaysAs(sql`property_id`),
     user_id: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
@@ -19,5 +23,9 @@ export const propertyPreferences = pgTable(
     muted: boolean().notNull().default(false),
     updated_at: instant().notNull(),
   },
-  (table) => [unique().on(table.user_id, table.property_id), index().on(table.property_id)],
+  (table) => [
+    primaryKey({ columns: [table.user_id, table.property_id] }),
+    index().on(table.property_id),
+    index().on(table.group_id),
+  ],
 )

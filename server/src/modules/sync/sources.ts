@@ -1,6 +1,12 @@
 import type { Queryable } from '@/database/connection'
 import { listUsersByIds } from '@/modules/accounts/repository'
+import { listDocumentLinksByIds } from '@/modules/documents/links'
+import { listDocumentsByIds } from '@/modules/documents/repository'
+import { listItemsByIds } from '@/modules/items/repository'
+import { createLabelSource } from '@/modules/labels/repository'
+import { brands, categories, propertyGroups } from '@/modules/labels/tables'
 import { listMembershipsByIds } from '@/modules/members/repository'
+import { listPreferencesByIds } from '@/modules/preferences/repository'
 import { listPropertiesByIds } from '@/modules/properties/repository'
 
 /** Loads records in their API shape. An id that it does not return is pulled as a delete. */
@@ -11,4 +17,11 @@ export const syncSources: Record<string, SyncSource> = {
   users: listUsersByIds,
   properties: listPropertiesByIds,
   memberships: listMembershipsByIds,
+  categories: createLabelSource(categories),
+  brands: createLabelSource(brands),
+  property_groups: createLabelSource(propertyGroups),
+  property_preferences: listPreferencesByIds,
+  items: listItemsByIds,
+  documents: listDocumentsByIds,
+  document_links: listDocumentLinksByIds,
 }
