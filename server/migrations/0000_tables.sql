@@ -1,5 +1,8 @@
 CREATE TYPE "public"."document_kind" AS ENUM('receipt', 'warranty', 'contract', 'manual', 'other');--> statement-breakpoint
 CREATE TYPE "public"."mime_type" AS ENUM('image/jpeg', 'image/png', 'image/heic', 'application/pdf');--> statement-breakpoint
+CREATE TYPE "public"."handover_scope" AS ENUM('all', 'selected');--> statement-breakpoint
+CREATE TYPE "public"."offer_kind" AS ENUM('invite', 'handover');--> statement-breakpoint
+CREATE TYPE "public"."offer_status" AS ENUM('pending', 'accepted', 'declined', 'cancelled', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('invited', 'active', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('owner', 'manager', 'editor', 'viewer');--> statement-breakpoint
 CREATE TYPE "public"."property_type" AS ENUM('house', 'flat', 'commercial');--> statement-breakpoint
@@ -54,6 +57,39 @@ CREATE TABLE "files" (
 	"uploaded_by" uuid,
 	"unreferenced_since" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "handovers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"from_user" uuid NOT NULL,
+	"to_email" text NOT NULL,
+	"scope" "handover_scope" NOT NULL,
+	"item_ids" uuid[] NOT NULL,
+	"document_ids" uuid[] NOT NULL,
+	"message" text,
+	"status" "offer_status" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"responded_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" "offer_kind" NOT NULL,
+	"status" "offer_status" NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"to_email" text NOT NULL,
+	"recipient_id" uuid,
+	"message" text,
+	"group_name" text,
+	"properties" jsonb NOT NULL,
+	"preview" jsonb,
+	"received_property_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"responded_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "items" (
@@ -111,6 +147,7 @@ CREATE TABLE "memberships" (
 	"role" "role" NOT NULL,
 	"status" "membership_status" NOT NULL,
 	"invited_by" uuid,
+	"invite_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
@@ -214,6 +251,11 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_property_id_properties_id_fk" 
 ALTER TABLE "documents" ADD CONSTRAINT "documents_storage_key_files_id_fk" FOREIGN KEY ("storage_key") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers_id_offers_id_fk" FOREIGN KEY ("id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers_from_user_users_id_fk" FOREIGN KEY ("from_user") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_brand_id_brands_id_fk" FOREIGN KEY ("brand_id") REFERENCES "public"."brands"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -225,6 +267,7 @@ ALTER TABLE "property_groups" ADD CONSTRAINT "property_groups_user_id_users_id_f
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invite_id_offers_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "property_preferences" ADD CONSTRAINT "property_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "property_preferences" ADD CONSTRAINT "property_preferences_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "property_preferences" ADD CONSTRAINT "property_preferences_group_id_property_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."property_groups"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -248,6 +291,12 @@ CREATE INDEX "document_links_property_id_index" ON "document_links" USING btree 
 CREATE INDEX "documents_property_id_id_index" ON "documents" USING btree ("property_id","id");--> statement-breakpoint
 CREATE INDEX "documents_storage_key_index" ON "documents" USING btree ("storage_key");--> statement-breakpoint
 CREATE INDEX "files_uploaded_by_index" ON "files" USING btree ("uploaded_by");--> statement-breakpoint
+CREATE INDEX "handovers_property_id_index" ON "handovers" USING btree ("property_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "handovers_one_pending" ON "handovers" USING btree ("property_id") WHERE "handovers"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "offers_sender_id_index" ON "offers" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "offers_recipient_id_index" ON "offers" USING btree ("recipient_id");--> statement-breakpoint
+CREATE INDEX "offers_to_email_index" ON "offers" USING btree ("to_email") WHERE "offers"."recipient_id" is null;--> statement-breakpoint
+CREATE INDEX "offers_expires_at_index" ON "offers" USING btree ("expires_at") WHERE "offers"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "items_property_id_id_index" ON "items" USING btree ("property_id","id");--> statement-breakpoint
 CREATE INDEX "items_category_id_index" ON "items" USING btree ("category_id");--> statement-breakpoint
 CREATE INDEX "items_brand_id_index" ON "items" USING btree ("brand_id");--> statement-breakpoint
@@ -256,6 +305,8 @@ CREATE UNIQUE INDEX "brands_unique_name" ON "brands" USING btree ("user_id",lowe
 CREATE UNIQUE INDEX "categories_unique_name" ON "categories" USING btree ("user_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "property_groups_unique_name" ON "property_groups" USING btree ("user_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "memberships_property_id_index" ON "memberships" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "memberships_invite_id_index" ON "memberships" USING btree ("invite_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_one_invite_per_email" ON "memberships" USING btree ("property_id","invite_email") WHERE "memberships"."status" = 'invited';--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_one_active_per_user" ON "memberships" USING btree ("user_id","property_id") WHERE "memberships"."status" = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_one_owner" ON "memberships" USING btree ("property_id") WHERE "memberships"."role" = 'owner' and "memberships"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "property_preferences_property_id_index" ON "property_preferences" USING btree ("property_id");--> statement-breakpoint

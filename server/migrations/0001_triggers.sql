@@ -46,3 +46,5 @@ CALL track_changes('property_preferences', 'user_id');
 CALL track_changes('items', 'property_id');
 CALL track_changes('documents', 'property_id');
 CALL track_changes('document_links', 'property_id');
+CALL track_changes('offers', 'recipient_id');
+CALL track_changes('handovers', 'property_id');

@@ -1,5 +1,6 @@
 import type { Dependencies } from '@/dependencies'
 import { cleanUpFiles } from '@/modules/files/cleanUp'
+import { expireOffers } from '@/modules/inbox/offers'
 import { deleteExpiredRateLimits } from '@/security/rateLimit'
 
 interface DailyJob {
@@ -10,6 +11,7 @@ interface DailyJob {
 
 /** Each job derives its work from the current state, so one run catches up after missed days. */
 export const dailyJobs: Record<string, DailyJob> = {
+  expire_offers: { hour: 8, run: expireOffers },
   clean_up_files: { hour: 3, run: cleanUpFiles },
   delete_expired_rate_limits: { hour: 3, run: deleteExpiredRateLimits },
 }

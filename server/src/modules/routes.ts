@@ -2,6 +2,9 @@ import type { FastifyInstance } from 'fastify'
 import { accountRoutes } from './accounts/routes'
 import { documentRoutes } from './documents/routes'
 import { fileRoutes } from './files/routes'
+import { handoverRoutes } from './handovers/routes'
+import { inboxRoutes } from './inbox/routes'
+import { memberRoutes } from './members/routes'
 import { healthRoutes } from './health/routes'
 import { linkRoutes } from './links/routes'
 import { itemRoutes } from './items/routes'
@@ -19,6 +22,9 @@ export async function registerRoutes(app: FastifyInstance): Promise<void> {
   await app.register(labelRoutes)
   await app.register(itemRoutes)
   await app.register(documentRoutes)
+  await app.register(memberRoutes)
+  await app.register(handoverRoutes)
+  await app.register(inboxRoutes)
   await app.register(fileRoutes)
   await app.register(syncRoutes)
 }

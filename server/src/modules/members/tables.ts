@@ -3,6 +3,7 @@ import { index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-
 import { MEMBERSHIP_STATUSES, ROLES } from '@domain/properties'
 import { instant } from '@/database/columns'
 import { users } from '@/modules/accounts/tables'
+import { offers } from '@/modules/inbox/tables'
 import { properties } from '@/modules/properties/tables'
 
 export const role = pgEnum('role', ROLES)
@@ -20,11 +21,17 @@ export const memberships = pgTable(
     role: role().notNull(),
     status: membershipStatus().notNull(),
     invited_by: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** The invite that offers this membership. Null once it is accepted. */
+    invite_id: uuid().references(() => offers.id, { onDelete: 'cascade' }),
     created_at: instant().notNull(),
     updated_at: instant().notNull(),
   },
   (table) => [
     index().on(table.property_id),
+    index().on(table.invite_id),
+    uniqueIndex('memberships_one_invite_per_email')
+      .on(table.property_id, table.invite_email)
+      .where(sql`${table.status} = 'invited'`),
     uniqueIndex('memberships_one_active_per_user')
       .on(table.user_id, table.property_id)
       .where(sql`${table.status} = 'active'`),

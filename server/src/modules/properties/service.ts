@@ -3,7 +3,8 @@ import type { Queryable } from '@/database/connection'
 import { requireFound } from '@/http/apiError'
 import { authoriseFileReferences } from '@/modules/files/access'
 import { authoriseWrite } from '@/modules/members/access'
-import { insertMembership } from '@/modules/members/repository'
+import { insertActiveMembership } from '@/modules/members/repository'
+import { withdrawPropertyOffers } from '@/modules/members/revocation'
 import { deleteScopes } from '@/modules/sync/scopes'
 import { clampEditTime, resolveEditTime } from '@/modules/writes/editTime'
 import type { WriteContext } from '@/modules/writes/transaction'
@@ -35,16 +36,7 @@ export async function createProperty(
     created_at: now,
     updated_at: clampEditTime(fields.updated_at, now),
   })
-  await insertMembership(transaction, {
-    id: randomUUID(),
-    property_id: id,
-    user_id: user.id,
-    invite_email: user.email,
-    role: 'owner',
-    status: 'active',
-    created_at: now,
-    updated_at: now,
-  })
+  await insertActiveMembership(transaction, id, user, 'owner', now)
   return getProperty(transaction, user.id, id)
 }
 
@@ -67,5 +59,6 @@ export async function updateProperty(
 
 export async function deleteProperty(context: WriteContext, id: string): Promise<void> {
   await authoriseWrite(context, id, 'delete_property')
+  await withdrawPropertyOffers(context.transaction, id, context.now)
   await deleteScopes(context.transaction, [id])
 }

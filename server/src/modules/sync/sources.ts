@@ -5,6 +5,8 @@ import { listDocumentsByIds } from '@/modules/documents/repository'
 import { listItemsByIds } from '@/modules/items/repository'
 import { createLabelSource } from '@/modules/labels/repository'
 import { brands, categories, propertyGroups } from '@/modules/labels/tables'
+import { listHandoversByIds } from '@/modules/handovers/repository'
+import { listOffersByIds } from '@/modules/inbox/repository'
 import { listMembershipsByIds } from '@/modules/members/repository'
 import { listPreferencesByIds } from '@/modules/preferences/repository'
 import { listPropertiesByIds } from '@/modules/properties/repository'
@@ -24,4 +26,6 @@ export const syncSources: Record<string, SyncSource> = {
   items: listItemsByIds,
   documents: listDocumentsByIds,
   document_links: listDocumentLinksByIds,
+  offers: listOffersByIds,
+  handovers: listHandoversByIds,
 }
