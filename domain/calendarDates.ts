@@ -3,7 +3,7 @@
 
 const DAY_MS = 24 * 60 * 60 * 1000
 
-function formatUtcDate(date: Date): string {
+export function formatUtcDate(date: Date): string {
   return date.toISOString().slice(0, 10)
 }
 

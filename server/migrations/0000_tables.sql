@@ -1,3 +1,4 @@
+CREATE TYPE "public"."alert_group" AS ENUM('service_overdue', 'warranty_7_days', 'warranty_30_days', 'service_due', 'warranty_90_days', 'warranty_expired');--> statement-breakpoint
 CREATE TYPE "public"."document_kind" AS ENUM('receipt', 'warranty', 'contract', 'manual', 'other');--> statement-breakpoint
 CREATE TYPE "public"."mime_type" AS ENUM('image/jpeg', 'image/png', 'image/heic', 'application/pdf');--> statement-breakpoint
 CREATE TYPE "public"."handover_scope" AS ENUM('all', 'selected');--> statement-breakpoint
@@ -25,6 +26,20 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "digest_entries" (
+	"user_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"alert_id" uuid NOT NULL,
+	"due_date" date NOT NULL,
+	"alert_group" "alert_group" NOT NULL,
+	CONSTRAINT "digest_entries_user_id_alert_id_due_date_alert_group_pk" PRIMARY KEY("user_id","alert_id","due_date","alert_group")
+);
+--> statement-breakpoint
+CREATE TABLE "unsubscribe_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "document_links" (
@@ -205,6 +220,7 @@ CREATE TABLE "service_schedules" (
 	"item_id" uuid NOT NULL,
 	"title" text NOT NULL,
 	"interval_months" integer NOT NULL,
+	"earliest_due_date" date NOT NULL,
 	"next_due_date" date NOT NULL,
 	"provider" text,
 	"updated_at" timestamp (3) with time zone NOT NULL
@@ -244,6 +260,9 @@ CREATE TABLE "rate_limit_windows" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_id_scopes_id_fk" FOREIGN KEY ("id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "digest_entries" ADD CONSTRAINT "digest_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "digest_entries" ADD CONSTRAINT "digest_entries_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unsubscribe_tokens" ADD CONSTRAINT "unsubscribe_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_links" ADD CONSTRAINT "document_links_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_links" ADD CONSTRAINT "document_links_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_links" ADD CONSTRAINT "document_links_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -286,6 +305,8 @@ ALTER TABLE "service_schedules" ADD CONSTRAINT "service_schedules_item_id_items_
 ALTER TABLE "changes" ADD CONSTRAINT "changes_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "digest_entries_item_id_index" ON "digest_entries" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "unsubscribe_tokens_user_id_index" ON "unsubscribe_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "document_links_item_id_index" ON "document_links" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "document_links_property_id_index" ON "document_links" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "documents_property_id_id_index" ON "documents" USING btree ("property_id","id");--> statement-breakpoint
@@ -317,7 +338,7 @@ CREATE INDEX "service_attachments_document_id_index" ON "service_attachments" US
 CREATE INDEX "service_attachments_property_id_index" ON "service_attachments" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "service_records_property_id_id_index" ON "service_records" USING btree ("property_id","id");--> statement-breakpoint
 CREATE INDEX "service_records_item_id_index" ON "service_records" USING btree ("item_id");--> statement-breakpoint
-CREATE INDEX "service_records_schedule_id_index" ON "service_records" USING btree ("schedule_id");--> statement-breakpoint
+CREATE INDEX "service_records_schedule_id_date_index" ON "service_records" USING btree ("schedule_id","date");--> statement-breakpoint
 CREATE INDEX "service_schedules_property_id_id_index" ON "service_schedules" USING btree ("property_id","id");--> statement-breakpoint
 CREATE INDEX "service_schedules_item_id_index" ON "service_schedules" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "changes_scope_id_version_index" ON "changes" USING btree ("scope_id","version");

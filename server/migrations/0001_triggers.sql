@@ -48,3 +48,6 @@ CALL track_changes('documents', 'property_id');
 CALL track_changes('document_links', 'property_id');
 CALL track_changes('offers', 'recipient_id');
 CALL track_changes('handovers', 'property_id');
+CALL track_changes('service_schedules', 'property_id');
+CALL track_changes('service_records', 'property_id');
+CALL track_changes('service_attachments', 'property_id');

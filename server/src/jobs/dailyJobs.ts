@@ -1,4 +1,5 @@
 import type { Dependencies } from '@/dependencies'
+import { sendDigests } from '@/modules/alerts/digest'
 import { cleanUpFiles } from '@/modules/files/cleanUp'
 import { expireOffers } from '@/modules/inbox/offers'
 import { deleteExpiredRateLimits } from '@/security/rateLimit'
@@ -12,6 +13,7 @@ interface DailyJob {
 /** Each job derives its work from the current state, so one run catches up after missed days. */
 export const dailyJobs: Record<string, DailyJob> = {
   expire_offers: { hour: 8, run: expireOffers },
+  send_digests: { hour: 7, run: sendDigests },
   clean_up_files: { hour: 3, run: cleanUpFiles },
   delete_expired_rate_limits: { hour: 3, run: deleteExpiredRateLimits },
 }

@@ -1,5 +1,7 @@
 import type { FastifyInstance } from 'fastify'
 import { accountRoutes } from './accounts/routes'
+import { alertRoutes } from './alerts/routes'
+import { unsubscribeRoutes } from './alerts/unsubscribeRoutes'
 import { documentRoutes } from './documents/routes'
 import { fileRoutes } from './files/routes'
 import { handoverRoutes } from './handovers/routes'
@@ -11,6 +13,8 @@ import { itemRoutes } from './items/routes'
 import { labelRoutes } from './labels/routes'
 import { preferenceRoutes } from './preferences/routes'
 import { propertyRoutes } from './properties/routes'
+import { serviceRecordRoutes } from './services/recordRoutes'
+import { serviceScheduleRoutes } from './services/scheduleRoutes'
 import { syncRoutes } from './sync/routes'
 
 export async function registerRoutes(app: FastifyInstance): Promise<void> {
@@ -26,5 +30,9 @@ export async function registerRoutes(app: FastifyInstance): Promise<void> {
   await app.register(handoverRoutes)
   await app.register(inboxRoutes)
   await app.register(fileRoutes)
+  await app.register(serviceRecordRoutes)
+  await app.register(serviceScheduleRoutes)
+  await app.register(alertRoutes)
+  await app.register(unsubscribeRoutes)
   await app.register(syncRoutes)
 }

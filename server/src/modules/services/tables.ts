@@ -32,6 +32,8 @@ export const serviceSchedules = pgTable(
       .references(() => items.id, { onDelete: 'cascade' }),
     title: text().notNull(),
     interval_months: integer().notNull(),
+    earliest_due_date: date().notNull(),
+    // Derived by `getNextDueDate` in each write, and stored so that SQL can filter and sort by it.
     next_due_date: date().notNull(),
     provider: text(),
     updated_at: instant().notNull(),
@@ -63,7 +65,7 @@ export const serviceRecords = pgTable(
   (table) => [
     index().on(table.property_id, table.id),
     index().on(table.item_id),
-    index().on(table.schedule_id),
+    index().on(table.schedule_id, table.date),
   ],
 )
 

@@ -10,6 +10,7 @@ import { listOffersByIds } from '@/modules/inbox/repository'
 import { listMembershipsByIds } from '@/modules/members/repository'
 import { listPreferencesByIds } from '@/modules/preferences/repository'
 import { listPropertiesByIds } from '@/modules/properties/repository'
+import * as services from '@/modules/services/repository'
 
 /** Loads records in their API shape. An id that it does not return is pulled as a delete. */
 type SyncSource = (database: Queryable, ids: string[], userId: string) => Promise<{ id: string }[]>
@@ -19,6 +20,9 @@ export const syncSources: Record<string, SyncSource> = {
   users: listUsersByIds,
   properties: listPropertiesByIds,
   memberships: listMembershipsByIds,
+  service_schedules: services.listServiceSchedulesByIds,
+  service_records: services.listServiceRecordsByIds,
+  service_attachments: services.listServiceAttachmentsByIds,
   categories: createLabelSource(categories),
   brands: createLabelSource(brands),
   property_groups: createLabelSource(propertyGroups),
