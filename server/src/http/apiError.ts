@@ -3,6 +3,8 @@ import type { ErrorCode } from '@domain/errorCodes'
 interface ApiErrorDetails {
   fieldErrors?: Record<string, string>
   retryAfterSeconds?: number
+  /** Further response fields, which the route's schema for this status must declare. */
+  extraFields?: Record<string, unknown>
 }
 
 export class ApiError extends Error {

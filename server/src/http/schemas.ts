@@ -1,4 +1,5 @@
 import Type, { type Static, type TObject, type TSchema, type TUnsafe } from 'typebox'
+import { EMAIL_PATTERN, MAX_EMAIL_LENGTH } from '@domain/accounts'
 import { ERROR_CODES } from '@domain/errorCodes'
 import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_TEXT_LENGTH } from '@domain/limits'
 
@@ -34,10 +35,7 @@ export const Instant = Type.String({ format: 'date-time', pattern: '^(19|2\\d)\\
 export const CalendarDate = Type.String({ format: 'date', pattern: '^(1[89]|2\\d)\\d\\d-' })
 export const Amount = Type.String({ pattern: '^\\d{1,10}(\\.\\d{1,2})?$' })
 export const Currency = Type.String({ pattern: '^[A-Z]{3}$' })
-export const Email = Type.String({
-  maxLength: 254,
-  pattern: '^\\s*[^\\s@,;:<>()"]+@[^\\s@,;:<>()"]+\\.[^\\s@,;:<>()".]+\\s*$',
-})
+export const Email = Type.String({ maxLength: MAX_EMAIL_LENGTH, pattern: EMAIL_PATTERN.source })
 export const Name = Type.String({ maxLength: MAX_NAME_LENGTH, pattern: '\\S' })
 export const Label = Type.String({ maxLength: MAX_LABEL_LENGTH, pattern: '\\S' })
 export const ShortText = Type.String({ maxLength: MAX_TEXT_LENGTH })

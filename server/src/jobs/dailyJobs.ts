@@ -1,5 +1,7 @@
 import type { Dependencies } from '@/dependencies'
 import { sendDigests } from '@/modules/alerts/digest'
+import { deleteExpiredCodes } from '@/modules/accounts/codes'
+import { purgeAccounts } from '@/modules/accounts/purge'
 import { cleanUpFiles } from '@/modules/files/cleanUp'
 import { expireOffers } from '@/modules/inbox/offers'
 import { deleteExpiredRateLimits } from '@/security/rateLimit'
@@ -14,6 +16,8 @@ interface DailyJob {
 export const dailyJobs: Record<string, DailyJob> = {
   expire_offers: { hour: 8, run: expireOffers },
   send_digests: { hour: 7, run: sendDigests },
+  purge_accounts: { hour: 2, run: purgeAccounts },
+  delete_expired_codes: { hour: 3, run: deleteExpiredCodes },
   clean_up_files: { hour: 3, run: cleanUpFiles },
   delete_expired_rate_limits: { hour: 3, run: deleteExpiredRateLimits },
 }

@@ -63,7 +63,7 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   reply
     .status(statusCode)
     .type('application/json')
-    .send({ code, message, field_errors: details.fieldErrors })
+    .send({ ...details.extraFields, code, message, field_errors: details.fieldErrors })
 }
 
 export const errorsPlugin = fastifyPlugin(async (app) => {

@@ -1,4 +1,4 @@
-import { lt, sql } from 'drizzle-orm'
+import { eq, lt, sql } from 'drizzle-orm'
 import type { Queryable } from '@/database/connection'
 import { getSingleRow } from '@/database/queries'
 import type { Dependencies } from '@/dependencies'
@@ -10,6 +10,10 @@ export interface RateLimit {
   name: string
   maxRequestCount: number
   windowSeconds: number
+}
+
+function getKeyHash(limit: RateLimit, subject: string): string {
+  return hashToken(`${limit.name}:${subject}`)
 }
 
 /**
@@ -26,7 +30,7 @@ export async function consumeRateLimit(
   const rows = await database
     .insert(windows)
     .values({
-      key_hash: hashToken(`${limit.name}:${subject}`),
+      key_hash: getKeyHash(limit, subject),
       request_count: 1,
       expires_at: new Date(Date.parse(now) + limit.windowSeconds * 1000).toISOString(),
     })
@@ -44,6 +48,18 @@ export async function consumeRateLimit(
     const retryAfterSeconds = Math.ceil((Date.parse(window.expires_at) - Date.parse(now)) / 1000)
     throw new ApiError(429, 'rate_limited', message, { retryAfterSeconds })
   }
+}
+
+/** Uncounts one request, for a limit that applies to failures only. */
+export async function refundRateLimit(
+  database: Queryable,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await database
+    .update(windows)
+    .set({ request_count: sql`greatest(${windows.request_count} - 1, 0)` })
+    .where(eq(windows.key_hash, getKeyHash(limit, subject)))
 }
 
 export async function deleteExpiredRateLimits({ database, clock }: Dependencies): Promise<void> {

@@ -30,6 +30,17 @@ export function setUpTestServer(dependencyOverrides = {}) {
   const server = {
     clock: createTestClock(),
     query: async (text, values) => (await server.database.$client.query(text, values)).rows,
+    /** The names of the tables, the job queue included, with `text` in any column of any row. */
+    async listTablesContaining(text) {
+      const tables = await server.query(
+        `select format('%I.%I', schemaname, tablename) as name from pg_tables
+         where schemaname in ('public', 'graphile_worker')`,
+      )
+      const selects = tables.map(
+        ({ name }) => `select '${name}' as name from ${name} as t where strpos(t::text, $1) > 0`,
+      )
+      return (await server.query(selects.join(' union '), [text])).map(({ name }) => name)
+    },
     /** Runs every queued job, including those that are waiting for a retry. */
     async runQueuedJobs() {
       await server.query(

@@ -1,45 +1,67 @@
 import { randomUUID } from 'node:crypto'
-import { hash, verify } from '@node-rs/argon2'
+import { hash } from '@node-rs/argon2'
+import { FALLBACK_CURRENCY } from '@domain/accounts'
 import { normaliseEmail } from '@domain/text'
+import type { Queryable } from '@/database/connection'
 import type { Dependencies } from '@/dependencies'
 import { ApiError } from '@/http/apiError'
-import { findCredentials, insertUser } from './repository'
-import type { LoginRequest, Session, SignUpRequest } from './schemas'
+import { findUserByPassword } from './passwords'
+import { insertUser, isEmailHeld } from './repository'
+import type { LoginRequest, Session, SignUpRequest, User } from './schemas'
 import { createSession } from './sessions'
 
-const DEFAULT_CURRENCY = 'USD'
+interface NewAccount {
+  email: string
+  display_name: string
+  default_currency?: string
+  password_hash?: string
+}
+
+export function createInvalidCredentialsError(): ApiError {
+  return new ApiError(401, 'invalid_credentials', 'email and password do not match an account')
+}
+
+export async function assertEmailAvailable(database: Queryable, email: string): Promise<void> {
+  if (await isEmailHeld(database, email)) {
+    throw new ApiError(409, 'email_taken', 'An account with this email already exists')
+  }
+}
+
+export async function createAccount(
+  transaction: Queryable,
+  { default_currency = FALLBACK_CURRENCY, ...fields }: NewAccount,
+  now: string,
+): Promise<User> {
+  const user = await insertUser(transaction, {
+    ...fields,
+    id: randomUUID(),
+    default_currency,
+    created_at: now,
+    updated_at: now,
+  })
+  return user
+}
 
 export async function signUp(
   { database, clock }: Dependencies,
   request: SignUpRequest,
 ): Promise<Session> {
   const email = normaliseEmail(request.email)
-  if (await findCredentials(database, email)) {
-    throw new ApiError(409, 'email_taken', 'An account with this email already exists')
+  await assertEmailAvailable(database, email)
+  const account = {
+    email,
+    password_hash: await hash(request.password),
+    display_name: request.display_name.trim(),
+    default_currency: request.default_currency,
   }
-  const passwordHash = await hash(request.password)
   const now = clock.now().toISOString()
-  return database.transaction(async (transaction) => {
-    const user = await insertUser(transaction, {
-      id: randomUUID(),
-      email,
-      password_hash: passwordHash,
-      display_name: request.display_name.trim(),
-      default_currency: request.default_currency ?? DEFAULT_CURRENCY,
-      created_at: now,
-      updated_at: now,
-    })
-    return createSession(transaction, user, now)
-  })
+  return database.transaction(async (transaction) =>
+    createSession(transaction, await createAccount(transaction, account, now), now),
+  )
 }
 
-export async function logIn(
-  { database, clock }: Dependencies,
-  request: LoginRequest,
-): Promise<Session> {
-  const credentials = await findCredentials(database, normaliseEmail(request.email))
-  if (!credentials?.passwordHash || !(await verify(credentials.passwordHash, request.password))) {
-    throw new ApiError(401, 'invalid_credentials', 'email and password do not match an account')
-  }
-  return createSession(database, credentials.user, clock.now().toISOString())
+export async function logIn(dependencies: Dependencies, request: LoginRequest): Promise<Session> {
+  const user = await findUserByPassword(dependencies, normaliseEmail(request.email), request.password)
+  if (!user) throw createInvalidCredentialsError()
+  return createSession(dependencies.database, user, dependencies.clock.now().toISOString())
 }

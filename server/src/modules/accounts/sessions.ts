@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm'
+import { and, eq, ne } from 'drizzle-orm'
 import type { Queryable } from '@/database/connection'
 import { createToken, hashToken } from '@/security/tokens'
 import { userColumns } from './repository'
@@ -31,4 +31,14 @@ export async function findSessionUser(
 
 export async function deleteSession(database: Queryable, token: string): Promise<void> {
   await database.delete(sessions).where(eq(sessions.token_hash, hashToken(token)))
+}
+
+/** Revokes every session of the user except the one with `retainedToken`. */
+export async function revokeSessions(
+  transaction: Queryable,
+  userId: string,
+  retainedToken?: string,
+): Promise<void> {
+  const isRevoked = retainedToken ? ne(sessions.token_hash, hashToken(retainedToken)) : undefined
+  await transaction.delete(sessions).where(and(eq(sessions.user_id, userId), isRevoked))
 }

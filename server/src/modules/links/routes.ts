@@ -2,13 +2,15 @@ import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox'
 import Type from 'typebox'
 import { html, type SafeHtml } from '@domain/html'
 import { HtmlPage, sendPage } from '@/http/page'
+import { Email } from '@/http/schemas'
+import { Code } from '@/modules/accounts/schemas'
 import { APP_URL_SCHEME } from './appLinks'
 
 const APP_PATH = /^[a-z0-9-]+(\/[a-z0-9-]+)*$/
 
 const SignInQuery = Type.Object({
-  email: Type.Optional(Type.String({ maxLength: 254 })),
-  code: Type.Optional(Type.String({ pattern: '^\\d{6}$' })),
+  email: Type.Optional(Email),
+  code: Type.Optional(Code),
 })
 
 function renderBody(appUrl: string, code: string | undefined): SafeHtml {

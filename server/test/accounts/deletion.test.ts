@@ -1,0 +1,121 @@
+import { existsSync } from 'node:fs'
+import { describe, expect, test } from 'vitest'
+import { createClient, createMember, createProperty, createUser, uploadPhoto } from '../support/clients'
+import { DAY_MS, setUpTestServer, START_TIME } from '../support/testServer'
+import { logIn, readLatestMail } from './support'
+
+const server = setUpTestServer()
+
+async function createOwner(fields) {
+  const owner = await createUser(server, fields)
+  const { storage_key } = await uploadPhoto(owner)
+  const property = await createProperty(owner, { cover_key: storage_key })
+  return { owner, property }
+}
+
+async function runPurge(dayCount = 14) {
+  await server.runQueuedJobs()
+  server.clock.advance(dayCount * DAY_MS)
+  await server.runDailyJob('purge_accounts')
+}
+
+function isStored(storageKey) {
+  return existsSync(server.dependencies.storage.getPath(storageKey))
+}
+
+describe('request', () => {
+  test('schedules the deletion in 14 days', async () => {
+    const { owner } = await createOwner()
+    expect(await owner.post('/me/deletion')).toMatchObject({
+      status: 202,
+      body: { delete_after: '2026-06-29T12:00:00.000Z' },
+    })
+  })
+
+  test('revokes every session', async () => {
+    const { owner } = await createOwner()
+    const otherClient = createClient(server, (await logIn(server, owner.user.email)).body.token)
+    await owner.post('/me/deletion')
+    expect((await owner.get('/me')).status).toBe(401)
+    expect((await otherClient.get('/me')).status).toBe(401)
+  })
+
+  test('is confirmed by mail', async () => {
+    const { owner } = await createOwner()
+    await owner.post('/me/deletion')
+    expect((await readLatestMail(server, owner.user.email)).subject).toContain('will be deleted')
+  })
+
+  test('is refused with the owned properties that have other active members', async () => {
+    const { owner, property } = await createOwner()
+    await createMember(server, property.id, 'viewer')
+    await createMember(server, (await createProperty(owner)).id, 'viewer', 'removed')
+    expect(await owner.post('/me/deletion')).toMatchObject({
+      status: 409,
+      body: {
+        code: 'deletion_blocked',
+        blocking_properties: [{ id: property.id, name: 'Alder House', other_member_count: 1 }],
+      },
+    })
+  })
+
+  test('is reported at the next login', async () => {
+    const { owner } = await createOwner()
+    await owner.post('/me/deletion')
+    expect((await logIn(server, owner.user.email)).body.user.deletion_requested_at).toBe(START_TIME)
+  })
+})
+
+describe('purge', () => {
+  test('leaves no row with the id, address or name', async () => {
+    const { owner, property } = await createOwner({ display_name: 'Wilhelmina Purged' })
+    await owner.post('/me/deletion')
+    await runPurge()
+    for (const text of [owner.user.id, owner.user.email, 'Wilhelmina', property.id]) {
+      expect(await server.listTablesContaining(text)).toEqual([])
+    }
+  })
+
+  test('removes attached and unattached files', async () => {
+    const { owner, property } = await createOwner()
+    const storageKeys = [property.cover_key, (await uploadPhoto(owner)).storage_key]
+    await owner.post('/me/deletion')
+    await runPurge()
+    expect(storageKeys.filter(isStored)).toEqual([])
+  })
+
+  test("keeps a file that another owner's property refers to", async () => {
+    const { owner, property } = await createOwner()
+    const manager = await createMember(server, property.id, 'manager')
+    const { storage_key } = await uploadPhoto(manager)
+    await manager.patch(`/properties/${property.id}`, { cover_key: storage_key })
+    await manager.post('/me/deletion')
+    await runPurge()
+    expect(await server.listTablesContaining(manager.user.id)).toEqual([])
+    expect((await owner.get(`/files/${storage_key}`)).status).toBe(200)
+  })
+
+  test('keeps the account for the first 13 days', async () => {
+    const { owner } = await createOwner()
+    await owner.post('/me/deletion')
+    await runPurge(13)
+    expect((await logIn(server, owner.user.email)).status).toBe(200)
+  })
+
+  test('keeps an account whose request was cancelled', async () => {
+    const { owner } = await createOwner()
+    await owner.post('/me/deletion')
+    const client = createClient(server, (await logIn(server, owner.user.email)).body.token)
+    await client.delete('/me/deletion')
+    await runPurge()
+    expect((await client.get('/properties')).body.data).toHaveLength(1)
+  })
+
+  test('keeps an account whose property gained a member after the request', async () => {
+    const { owner, property } = await createOwner()
+    await owner.post('/me/deletion')
+    const member = await createMember(server, property.id, 'viewer')
+    await runPurge()
+    expect((await member.get(`/properties/${property.id}`)).status).toBe(200)
+  })
+})
