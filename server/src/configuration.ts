@@ -39,6 +39,9 @@ export function readConfiguration(environment: NodeJS.ProcessEnv): Configuration
     data: environment,
     env: false,
   })
+  if (!configuration.TLS_CERTIFICATE_FILE !== !configuration.TLS_KEY_FILE) {
+    throw new Error('TLS_CERTIFICATE_FILE and TLS_KEY_FILE must be set together')
+  }
   if (configuration.NODE_ENV === 'production') assertEncryptedTransport(configuration)
   return configuration
 }

@@ -21,8 +21,9 @@ const dependencies: Dependencies = {
 const app = await buildApp(dependencies)
 const jobRunner = await startJobRunner(dependencies, app.log)
 
-closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
+closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err, signal }) => {
   if (err) app.log.error({ err }, 'Shutting down after an unhandled error')
+  else app.log.info({ signal }, 'Shutting down')
   await Promise.all([app.close(), jobRunner.stop()])
   await dependencies.database.$client.end()
 })

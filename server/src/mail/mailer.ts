@@ -16,7 +16,11 @@ export interface Mailer {
 export function createMailer(configuration: Configuration): Mailer {
   const url = new URL(configuration.SMTP_URL)
   // With an smtp:// URL, production refuses a server that does not offer STARTTLS.
-  if (configuration.NODE_ENV === 'production') url.searchParams.set('requireTLS', 'true')
+  if (configuration.NODE_ENV === 'production') {
+    url.searchParams.set('requireTLS', 'true')
+    url.searchParams.delete('ignoreTLS')
+    url.searchParams.delete('opportunisticTLS')
+  }
   const transport = nodemailer.createTransport(url.href)
   const from =
     configuration.MAIL_FROM ?? `Lintel <no-reply@${new URL(configuration.PUBLIC_URL).hostname}>`

@@ -3,8 +3,6 @@ import { accountRoutes } from './accounts/routes'
 import { alertRoutes } from './alerts/routes'
 import { unsubscribeRoutes } from './alerts/unsubscribeRoutes'
 import { documentRoutes } from './documents/routes'
-import { authRoutes } from './accounts/authRoutes'
-import { profileRoutes } from './accounts/profileRoutes'
 import { fileRoutes } from './files/routes'
 import { handoverRoutes } from './handovers/routes'
 import { inboxRoutes } from './inbox/routes'
@@ -21,8 +19,7 @@ import { syncRoutes } from './sync/routes'
 
 export async function registerRoutes(app: FastifyInstance): Promise<void> {
   await app.register(healthRoutes)
-  await app.register(authRoutes)
-  await app.register(profileRoutes)
+  await app.register(accountRoutes)
   await app.register(linkRoutes)
   await app.register(propertyRoutes)
   await app.register(preferenceRoutes)

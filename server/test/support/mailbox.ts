@@ -2,7 +2,7 @@ import { simpleParser } from 'mailparser'
 import { SMTPServer } from 'smtp-server'
 
 /** A real SMTP listener on loopback. While `isDown` is set, it refuses connections. */
-export async function startMailbox() {
+export async function startMailbox(serverOptions = {}) {
   const messages = []
   const server = new SMTPServer({
     authOptional: true,
@@ -13,6 +13,7 @@ export async function startMailbox() {
       messages.push(await simpleParser(stream))
       callback()
     },
+    ...serverOptions,
   })
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve))
   const mailbox = {
