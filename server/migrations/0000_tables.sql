@@ -1,3 +1,4 @@
+CREATE TYPE "public"."code_purpose" AS ENUM('sign_in', 'password_reset');--> statement-breakpoint
 CREATE TYPE "public"."alert_group" AS ENUM('service_overdue', 'warranty_7_days', 'warranty_30_days', 'service_due', 'warranty_90_days', 'warranty_expired');--> statement-breakpoint
 CREATE TYPE "public"."document_kind" AS ENUM('receipt', 'warranty', 'contract', 'manual', 'other');--> statement-breakpoint
 CREATE TYPE "public"."mime_type" AS ENUM('image/jpeg', 'image/png', 'image/heic', 'application/pdf');--> statement-breakpoint
@@ -8,6 +9,15 @@ CREATE TYPE "public"."membership_status" AS ENUM('invited', 'active', 'removed')
 CREATE TYPE "public"."role" AS ENUM('owner', 'manager', 'editor', 'viewer');--> statement-breakpoint
 CREATE TYPE "public"."property_type" AS ENUM('house', 'flat', 'commercial');--> statement-breakpoint
 CREATE TYPE "public"."service_type" AS ENUM('repair', 'service', 'install');--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"email" text NOT NULL,
+	"purpose" "code_purpose" NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "email_codes_email_purpose_pk" PRIMARY KEY("email","purpose")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -18,14 +28,14 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"email" text NOT NULL,
 	"email_verified_at" timestamp (3) with time zone,
+	"email_released_at" timestamp (3) with time zone,
 	"password_hash" text,
 	"display_name" text NOT NULL,
 	"default_currency" char(3) NOT NULL,
 	"is_digest_enabled" boolean DEFAULT true NOT NULL,
 	"deletion_requested_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"updated_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "users_email_unique" UNIQUE("email")
+	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "digest_entries" (
@@ -305,6 +315,8 @@ ALTER TABLE "service_schedules" ADD CONSTRAINT "service_schedules_item_id_items_
 ALTER TABLE "changes" ADD CONSTRAINT "changes_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_email_index" ON "users" USING btree ("email");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_one_holder_per_email" ON "users" USING btree ("email") WHERE "users"."email_released_at" is null;--> statement-breakpoint
 CREATE INDEX "digest_entries_item_id_index" ON "digest_entries" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "unsubscribe_tokens_user_id_index" ON "unsubscribe_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "document_links_item_id_index" ON "document_links" USING btree ("item_id");--> statement-breakpoint

@@ -14,4 +14,10 @@ export const transportPlugin = fastifyPlugin(async (app) => {
       throw new ApiError(426, 'tls_required', `Expected https; received ${request.protocol}`)
     }
   })
+
+  // Closing drops only the connections that are idle at that moment. Without this, one that was
+  // busy would stay open for its keep-alive period and outlast the shutdown timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1
+  })
 })

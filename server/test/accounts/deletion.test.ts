@@ -1,6 +1,12 @@
 import { existsSync } from 'node:fs'
 import { describe, expect, test } from 'vitest'
-import { createClient, createMember, createProperty, createUser, uploadPhoto } from '../support/clients'
+import {
+  createClient,
+  createMember,
+  createProperty,
+  createUser,
+  uploadPhoto,
+} from '../support/clients'
 import { DAY_MS, setUpTestServer, START_TIME } from '../support/testServer'
 import { logIn, readLatestMail } from './support'
 

@@ -82,7 +82,10 @@ describe('rate limits', () => {
   test('limits one client across addresses', async () => {
     const client = createClient(server)
     await repeat(AUTH_REQUESTS_PER_CLIENT.maxRequestCount, () => client.post('/auth/login', {}))
-    const { status } = await client.post('/auth/login', { email: createEmail(), password: PASSWORD })
+    const { status } = await client.post('/auth/login', {
+      email: createEmail(),
+      password: PASSWORD,
+    })
     expect(status).toBe(429)
   })
 })
@@ -97,11 +100,14 @@ describe('password change', () => {
     expect((await logIn(server, client.user.email, NEW_PASSWORD)).status).toBe(200)
   })
 
-  test.each(['incorrect', undefined])('rejects the current password %s without a 401', async (password) => {
-    const client = await createUser(server)
-    const response = await client.put('/me/password', { ...change, current_password: password })
-    expect(response).toMatchObject({ status: 422, body: { code: 'invalid_credentials' } })
-  })
+  test.each(['incorrect', undefined])(
+    'rejects the current password %s without a 401',
+    async (password) => {
+      const client = await createUser(server)
+      const response = await client.put('/me/password', { ...change, current_password: password })
+      expect(response).toMatchObject({ status: 422, body: { code: 'invalid_credentials' } })
+    },
+  )
 
   test('revokes only the other sessions', async () => {
     const client = await createUser(server)
@@ -164,6 +170,8 @@ describe('password reset', () => {
   test('tells only the mailbox that an address has no account', async () => {
     const email = createEmail()
     expect((await createClient(server).post('/auth/password-reset', { email })).status).toBe(202)
-    expect((await readLatestMail(server, email)).subject).toBe('No Lintel account uses this address')
+    expect((await readLatestMail(server, email)).subject).toBe(
+      'No Lintel account uses this address',
+    )
   })
 })

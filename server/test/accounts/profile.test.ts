@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest'
-import { createMember, createProperty, createUser, pullAll, selectRecords } from '../support/clients'
+import {
+  createMember,
+  createProperty,
+  createUser,
+  pullAll,
+  selectRecords,
+} from '../support/clients'
 import { MINUTE_MS, setUpTestServer, START_TIME } from '../support/testServer'
 import { createEmail } from './support'
 
@@ -14,7 +20,10 @@ test('saves the name, currency and digest setting', async () => {
 
 test('ignores fields that are not editable', async () => {
   const client = await createUser(server, { isVerified: false })
-  const { body } = await client.patch('/me', { email: createEmail(), email_verified_at: START_TIME })
+  const { body } = await client.patch('/me', {
+    email: createEmail(),
+    email_verified_at: START_TIME,
+  })
   expect(body).toMatchObject({ email: client.user.email, email_verified_at: null })
 })
 

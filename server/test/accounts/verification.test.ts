@@ -1,7 +1,14 @@
 import { describe, expect, test } from 'vitest'
 import { createClient, createProperty, createUser, PASSWORD } from '../support/clients'
 import { MINUTE_MS, setUpTestServer, START_TIME } from '../support/testServer'
-import { createEmail, getIncorrectCode, logIn, readLatestMail, receiveCode, repeat } from './support'
+import {
+  createEmail,
+  getIncorrectCode,
+  logIn,
+  readLatestMail,
+  receiveCode,
+  repeat,
+} from './support'
 
 const server = setUpTestServer()
 
@@ -110,13 +117,17 @@ describe('an unverified account', () => {
 
   test('keeps its address after an incorrect password', async () => {
     const { registrant, fields } = await createRegistrant()
-    expect((await verify({ ...fields, password: 'incorrect' })).body.code).toBe('invalid_credentials')
+    expect((await verify({ ...fields, password: 'incorrect' })).body.code).toBe(
+      'invalid_credentials',
+    )
     expect((await registrant.get('/me')).body.email_released_at).toBeNull()
   })
 
   test('asks for the password and keeps the code valid when may_replace_account is false', async () => {
     const { fields } = await createRegistrant()
-    expect((await verify({ ...fields, may_replace_account: false })).body.code).toBe('password_required')
+    expect((await verify({ ...fields, may_replace_account: false })).body.code).toBe(
+      'password_required',
+    )
     expect((await verify({ ...fields, password: PASSWORD })).status).toBe(200)
   })
 

@@ -36,7 +36,9 @@ test('signs up over HTTPS', async () => {
 })
 
 test('does not answer plain HTTP', async () => {
-  await expect(fetch(`${server.url.replace('https', 'http')}/health`)).rejects.toThrow('fetch failed')
+  await expect(fetch(`${server.url.replace('https', 'http')}/health`)).rejects.toThrow(
+    'fetch failed',
+  )
 })
 
 test('sends mail over STARTTLS from its job runner', async () => {
@@ -49,13 +51,28 @@ test('logs no address, name, password, code, token or client address', async () 
   const account = createSignUpRequest()
   const { body } = await server.post('/auth/signup', account)
   await server.post('/auth/login', { ...account, password: 'an incorrect password' })
-  await server.post('/auth/signup', { ...account, email: `2${account.email}`, display_name: 'Robin\0' })
+  await server.post('/auth/signup', {
+    ...account,
+    email: `2${account.email}`,
+    display_name: 'Robin\0',
+  })
   await server.post(`/unknown?email=${account.email}`, {})
-  const [page] = await once(server.openRequest('GET', `/open/verify?email=${account.email}&code=987654`).end(), 'response')
+  const [page] = await once(
+    server.openRequest('GET', `/open/verify?email=${account.email}&code=987654`).end(),
+    'response',
+  )
   page.resume()
   await server.waitForLog(/"route":"\/open\/\*"/)
 
-  const personalValues = [account.email, 'Robin', PASSWORD, 'incorrect', 'code=', body.token, 'remoteAddress']
+  const personalValues = [
+    account.email,
+    'Robin',
+    PASSWORD,
+    'incorrect',
+    'code=',
+    body.token,
+    'remoteAddress',
+  ]
   expect(personalValues.filter((value) => server.getLog().includes(value))).toEqual([])
 })
 
@@ -73,7 +90,8 @@ test('completes a request in progress and exits on SIGTERM', async () => {
 
 test('makes a phone pull everything again after reset-epoch', async () => {
   const { token } = (await server.post('/auth/signup', createSignUpRequest())).body
-  const pull = async (body) => (await server.post('/sync/pull', body, { authorization: `Bearer ${token}` })).body
+  const pull = async (body) =>
+    (await server.post('/sync/pull', body, { authorization: `Bearer ${token}` })).body
   const { cursors, epoch, changes } = await pull({ cursors: {} })
   await deployment.runScript('reset-epoch')
   expect((await pull({ cursors, epoch })).changes).toEqual(changes)
@@ -84,7 +102,9 @@ test('imports only production dependencies', () => {
     .flatMap((source) => [...source.matchAll(/^import .*?"((?:@[^/]+\/)?[^/".]+)[^"]*";$/gm)])
     .map(([, name]) => name)
     .filter((name) => !name.startsWith('node:'))
-  expect(Object.keys(packageJson.dependencies)).toEqual(expect.arrayContaining([...new Set(packageNames)]))
+  expect(Object.keys(packageJson.dependencies)).toEqual(
+    expect.arrayContaining([...new Set(packageNames)]),
+  )
 })
 
 test('contains no code from dev/ or test/', () => {

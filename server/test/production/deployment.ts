@@ -37,7 +37,11 @@ async function startProcess(environment, certificate) {
   const [url] = await waitForLog(/https:\/\/127\.0\.0\.1:\d+/)
 
   const openRequest = (method, path, headers) =>
-    request(url + path, { method, ca: certificate, headers: { 'content-type': 'application/json', ...headers } })
+    request(url + path, {
+      method,
+      ca: certificate,
+      headers: { 'content-type': 'application/json', ...headers },
+    })
 
   return {
     url,
@@ -45,7 +49,10 @@ async function startProcess(environment, certificate) {
     getLog: () => log,
     openRequest,
     async post(path, body, headers) {
-      const [response] = await once(openRequest('POST', path, headers).end(JSON.stringify(body)), 'response')
+      const [response] = await once(
+        openRequest('POST', path, headers).end(JSON.stringify(body)),
+        'response',
+      )
       return { status: response.statusCode, headers: response.headers, body: await json(response) }
     },
     /** Sends SIGTERM and resolves to the exit code. */

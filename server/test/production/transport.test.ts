@@ -19,7 +19,11 @@ beforeAll(async () => {
 afterAll(() => app.close())
 
 function openPage(remoteAddress, protocol) {
-  return app.inject({ url: '/open/inbox', remoteAddress, headers: { 'x-forwarded-proto': protocol } })
+  return app.inject({
+    url: '/open/inbox',
+    remoteAddress,
+    headers: { 'x-forwarded-proto': protocol },
+  })
 }
 
 test('accepts a request that the trusted proxy received over HTTPS', async () => {

@@ -4,7 +4,14 @@ import { NoContent } from '@/http/schemas'
 import { getBearerToken } from '@/plugins/authentication'
 import { consumeRateLimit } from '@/security/rateLimit'
 import { AUTH_REQUESTS_PER_CLIENT } from './rateLimits'
-import { EmailRequest, LoginRequest, PasswordResetRequest, Session, SignUpRequest, VerifyRequest } from './schemas'
+import {
+  EmailRequest,
+  LoginRequest,
+  PasswordResetRequest,
+  Session,
+  SignUpRequest,
+  VerifyRequest,
+} from './schemas'
 import { logIn, signUp } from './service'
 import { deleteSession } from './sessions'
 import { resetPassword, sendCode, verifyEmail } from './verification'
@@ -64,14 +71,19 @@ export const authRoutes: FastifyPluginAsyncTypebox = async (app) => {
         response: { 200: Session },
       },
     },
-    (request) => verifyEmail(dependencies, request.body, getBearerToken(request.headers.authorization)),
+    (request) =>
+      verifyEmail(dependencies, request.body, getBearerToken(request.headers.authorization)),
   )
 
   app.post(
     '/auth/password-reset',
     {
       config: { isPublic: true },
-      schema: { operationId: 'sendPasswordResetCode', body: EmailRequest, response: { 202: MailQueued } },
+      schema: {
+        operationId: 'sendPasswordResetCode',
+        body: EmailRequest,
+        response: { 202: MailQueued },
+      },
     },
     async (request, reply) => {
       await sendCode(dependencies, request.body.email, 'password_reset', request.ip)
@@ -83,9 +95,14 @@ export const authRoutes: FastifyPluginAsyncTypebox = async (app) => {
     '/auth/password-reset/confirm',
     {
       config: { isPublic: true },
-      schema: { operationId: 'resetPassword', body: PasswordResetRequest, response: { 200: Session } },
+      schema: {
+        operationId: 'resetPassword',
+        body: PasswordResetRequest,
+        response: { 200: Session },
+      },
     },
-    (request) => resetPassword(dependencies, request.body, getBearerToken(request.headers.authorization)),
+    (request) =>
+      resetPassword(dependencies, request.body, getBearerToken(request.headers.authorization)),
   )
 
   app.post(

@@ -2,7 +2,12 @@ import { randomInt } from 'node:crypto'
 import { hash, verify } from '@node-rs/argon2'
 import { addMinutes } from 'date-fns/addMinutes'
 import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm'
-import { CODE_LENGTH, CODE_LIFETIME_MINUTES, MAX_CODE_ATTEMPT_COUNT, type CodePurpose } from '@domain/accounts'
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MINUTES,
+  MAX_CODE_ATTEMPT_COUNT,
+  type CodePurpose,
+} from '@domain/accounts'
 import type { Queryable } from '@/database/connection'
 import type { Dependencies } from '@/dependencies'
 import { ApiError } from '@/http/apiError'

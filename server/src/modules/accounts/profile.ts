@@ -21,7 +21,10 @@ async function republishMemberships(transaction: Queryable, user: User): Promise
     .select({ propertyId: memberships.property_id })
     .from(memberships)
     .where(isOwnRow)
-  await lockScopes(transaction, rows.map((row) => row.propertyId))
+  await lockScopes(
+    transaction,
+    rows.map((row) => row.propertyId),
+  )
   await transaction.update(memberships).set({ invite_email: user.email }).where(isOwnRow)
 }
 

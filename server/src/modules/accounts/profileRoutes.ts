@@ -3,7 +3,15 @@ import { runWrite } from '@/modules/writes/transaction'
 import { getBearerToken } from '@/plugins/authentication'
 import { cancelDeletion, listBlockingProperties, requestDeletion } from './deletion'
 import { changePassword, correctEmail, updateProfile } from './profile'
-import { DeletionCheck, DeletionRefusal, DeletionSchedule, EmailRequest, PasswordChange, ProfileUpdate, User } from './schemas'
+import {
+  DeletionCheck,
+  DeletionRefusal,
+  DeletionSchedule,
+  EmailRequest,
+  PasswordChange,
+  ProfileUpdate,
+  User,
+} from './schemas'
 
 export const profileRoutes: FastifyPluginAsyncTypebox = async (app) => {
   app.get(

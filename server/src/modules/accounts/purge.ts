@@ -84,6 +84,9 @@ export async function purgeAccounts(dependencies: Dependencies): Promise<void> {
     }
   }
   if (errors.length > 0) {
-    throw new AggregateError(errors, `Failed to purge ${errors.length} of ${dueUsers.length} accounts`)
+    throw new AggregateError(
+      errors,
+      `Failed to purge ${errors.length} of ${dueUsers.length} accounts`,
+    )
   }
 }

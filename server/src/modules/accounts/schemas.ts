@@ -2,7 +2,17 @@ import Type, { type Static } from 'typebox'
 import { CODE_LENGTH } from '@domain/accounts'
 import { ERROR_CODES } from '@domain/errorCodes'
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@domain/limits'
-import { allowNull, Currency, defineComponent, defineEnum, Email, Id, Instant, Name, updateFields } from '@/http/schemas'
+import {
+  allowNull,
+  Currency,
+  defineComponent,
+  defineEnum,
+  Email,
+  Id,
+  Instant,
+  Name,
+  updateFields,
+} from '@/http/schemas'
 
 const Password = Type.String({ maxLength: MAX_PASSWORD_LENGTH })
 const NewPassword = Type.String({ minLength: MIN_PASSWORD_LENGTH, maxLength: MAX_PASSWORD_LENGTH })

@@ -27,19 +27,18 @@ export async function assertEmailAvailable(database: Queryable, email: string): 
   }
 }
 
-export async function createAccount(
+export function createAccount(
   transaction: Queryable,
   { default_currency = FALLBACK_CURRENCY, ...fields }: NewAccount,
   now: string,
 ): Promise<User> {
-  const user = await insertUser(transaction, {
+  return insertUser(transaction, {
     ...fields,
     id: randomUUID(),
     default_currency,
     created_at: now,
     updated_at: now,
   })
-  return user
 }
 
 export async function signUp(
@@ -61,7 +60,11 @@ export async function signUp(
 }
 
 export async function logIn(dependencies: Dependencies, request: LoginRequest): Promise<Session> {
-  const user = await findUserByPassword(dependencies, normaliseEmail(request.email), request.password)
+  const user = await findUserByPassword(
+    dependencies,
+    normaliseEmail(request.email),
+    request.password,
+  )
   if (!user) throw createInvalidCredentialsError()
   return createSession(dependencies.database, user, dependencies.clock.now().toISOString())
 }

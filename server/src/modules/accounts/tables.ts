@@ -1,5 +1,16 @@
 import { sql } from 'drizzle-orm'
-import { boolean, char, index, integer, pgEnum, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import {
+  boolean,
+  char,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { CODE_PURPOSES } from '@domain/accounts'
 import { instant } from '@/database/columns'
 import { scopes } from '@/modules/sync/tables'

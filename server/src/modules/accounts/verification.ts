@@ -10,7 +10,11 @@ import { consumeRateLimit } from '@/security/rateLimit'
 import { checkCode, consumeCode, issueCode } from './codes'
 import { enqueuePasswordResetMail, enqueueSignInMail, enqueueUnknownAccountMail } from './mails'
 import { findUserByPassword } from './passwords'
-import { CODE_MAILS_PER_CLIENT, CODE_MAILS_PER_EMAIL, DAILY_CODE_MAILS_PER_EMAIL } from './rateLimits'
+import {
+  CODE_MAILS_PER_CLIENT,
+  CODE_MAILS_PER_EMAIL,
+  DAILY_CODE_MAILS_PER_EMAIL,
+} from './rateLimits'
 import { isEmailHeld, lockEmailHolder, updateUserRow } from './repository'
 import type { PasswordResetRequest, Session, User, VerifyRequest } from './schemas'
 import { createAccount, createInvalidCredentialsError } from './service'
@@ -59,7 +63,10 @@ function toClaim(request: VerifyRequest, caller: User | undefined): EmailClaim {
 
 /** A name for an account that was created by code: `robin.hale@…` gives "Robin Hale". */
 function deriveDisplayName(email: string): string {
-  const words = email.replace(/[+@].*/, '').split(/[._-]+/).filter(Boolean)
+  const words = email
+    .replace(/[+@].*/, '')
+    .split(/[._-]+/)
+    .filter(Boolean)
   const name = words.map((word) => word.replace(/^[a-z]/, (letter) => letter.toUpperCase()))
   return [...(name.join(' ') || email)].slice(0, MAX_NAME_LENGTH).join('')
 }
@@ -99,7 +106,8 @@ async function authenticateCaller(
   password: string | undefined,
   token: string | undefined,
 ): Promise<User | undefined> {
-  if (password === undefined) return token ? findSessionUser(dependencies.database, token) : undefined
+  if (password === undefined)
+    return token ? findSessionUser(dependencies.database, token) : undefined
   const user = await findUserByPassword(dependencies, email, password)
   if (!user || user.email_released_at) throw createInvalidCredentialsError()
   return user
