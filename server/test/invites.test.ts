@@ -32,7 +32,7 @@ describe('sending an invite', () => {
     const { recipient } = await createInvited({ message: 'Welcome' })
     expect(selectRecords(await pullAll(recipient), 'offers')).toMatchObject([
       {
-        sender_name: 'Olive Grant',
+        sender_name: 'Robin Hale',
         message: 'Welcome',
         properties: [{ name: 'Alder House', role: 'editor' }],
       },
@@ -107,7 +107,7 @@ describe("an invite's mail", () => {
   test('links to the inbox', async () => {
     const { recipient } = await createInvited()
     const [mail] = await listMails(server, recipient)
-    expect(mail.subject).toBe('Olive Grant invited you to Alder House')
+    expect(mail.subject).toBe('Robin Hale invited you to Alder House')
     expect(mail.text).toContain('https://lintel.example/open/inbox')
   })
 
@@ -253,7 +253,7 @@ describe('a group invite', () => {
   test('sends one mail', async () => {
     const { recipient } = await inviteToGroup()
     expect(await listMails(server, recipient)).toMatchObject([
-      { subject: 'Olive Grant invited you to 2 properties in Riverside' },
+      { subject: 'Robin Hale invited you to 2 properties in Riverside' },
     ])
   })
 

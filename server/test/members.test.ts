@@ -57,7 +57,7 @@ describe('removing a member', () => {
     ['manager', 'manager', 403],
     ['editor', 'viewer', 403],
     ['viewer', 'viewer', 403],
-  ])('answers a %s who removes a %s with %i', async (actorRole, targetRole, expectedStatus) => {
+  ])('answers role %s removing role %s with %i', async (actorRole, targetRole, expectedStatus) => {
     const { property, memberPath } = await createTeam(targetRole)
     const actor = await createMember(server, property.id, actorRole)
     expect((await actor.delete(memberPath)).status).toBe(expectedStatus)
@@ -76,12 +76,9 @@ describe('removing a member', () => {
   })
 
   test("deletes the member's preferences for the property", async () => {
-    const { owner, property, member, memberPath } = await createTeam('editor')
-    await server.query(
-      `insert into property_preferences (id, user_id, property_id, updated_at)
-       select gen_random_uuid(), unnest($1::uuid[]), $2, now()`,
-      [[owner.user.id, member.user.id], property.id],
-    )
+    const { owner, property, path, member, memberPath } = await createTeam('editor')
+    await owner.put(`${path}/preferences`, { muted: true })
+    await member.put(`${path}/preferences`, { muted: true })
     await owner.delete(memberPath)
     expect(
       await server.query('select user_id from property_preferences where property_id = $1', [

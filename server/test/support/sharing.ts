@@ -1,16 +1,14 @@
-import { createProperty, createUser } from './clients'
+import { createUser } from './clients'
+import { createInventory } from './inventory'
 
 /** An owner with a property, and a second account that has no access to it yet. */
 export async function createParties(server, recipientFields) {
-  const owner = await createUser(server, { display_name: 'Olive Grant' })
-  const property = await createProperty(owner, { address: '14 Alder Road', notes: 'Alarm 4821' })
+  const inventory = await createInventory(server)
+  const { owner, path } = inventory
   const recipient = await createUser(server, { display_name: 'Sam Reed', ...recipientFields })
-  const path = `/properties/${property.id}`
   return {
-    owner,
-    property,
+    ...inventory,
     recipient,
-    path,
     invite: (fields, sender = owner) =>
       sender.post(`${path}/members`, {
         invite_email: recipient.user.email,

@@ -7,6 +7,7 @@ import { listUsersByIds } from '@/modules/accounts/repository'
 import { documentLinks, documents } from '@/modules/documents/tables'
 import { items } from '@/modules/items/tables'
 import { insertActiveMembership } from '@/modules/members/repository'
+import { upsertPreference } from '@/modules/preferences/repository'
 import { createProperty, getProperty } from '@/modules/properties/service'
 import { serviceAttachments, serviceRecords, serviceSchedules } from '@/modules/services/tables'
 import type { WriteContext } from '@/modules/writes/transaction'
@@ -56,6 +57,8 @@ export async function copySelection(context: WriteContext, handover: Handover): 
   const propertyId = randomUUID()
   await createProperty(context, { id: propertyId, name, type, address })
   await insertActiveMembership(transaction, propertyId, sender, 'viewer', now)
+  // The sender's original already raises the same warranty and service alerts.
+  await upsertPreference(transaction, { user_id: sender.id, property_id: propertyId, muted: true, updated_at: now })
 
   const isTransferredService = belongsToTransferredItem(handover, serviceRecords)
   const transferredServiceIds = transaction
