@@ -57,12 +57,16 @@ describe('starting a handover', () => {
 
   test('is refused for a manager', async () => {
     const { property, handOver } = await createParties(server)
-    expect((await handOver({}, await createMember(server, property.id, 'manager'))).status).toBe(403)
+    expect((await handOver({}, await createMember(server, property.id, 'manager'))).status).toBe(
+      403,
+    )
   })
 
   test("refuses the sender's own address", async () => {
     const { owner, handOver } = await createParties(server)
-    expect((await handOver({ to_email: owner.user.email.toUpperCase() })).body.code).toBe('own_address')
+    expect((await handOver({ to_email: owner.user.email.toUpperCase() })).body.code).toBe(
+      'own_address',
+    )
   })
 
   test('refuses a second pending handover', async () => {
@@ -109,7 +113,9 @@ describe('an unverified account with the address', () => {
     const { recipient, handover } = await createPending({ isVerified: false })
     const { cursors } = await pullAll(recipient)
     await deliverPendingOffers(server.database, recipient.user)
-    expect(selectRecords(await pullAll(recipient, cursors), 'offers')).toMatchObject([{ id: handover.id }])
+    expect(selectRecords(await pullAll(recipient, cursors), 'offers')).toMatchObject([
+      { id: handover.id },
+    ])
   })
 })
 
@@ -117,7 +123,10 @@ describe('accepting the whole property', () => {
   test('makes the recipient the owner and the sender a viewer', async () => {
     const { owner, recipient, property, path, accept } = await createPending()
     expect((await accept()).body).toEqual({ property_id: property.id })
-    expect((await recipient.get(path)).body).toMatchObject({ role: 'owner', owner_id: recipient.user.id })
+    expect((await recipient.get(path)).body).toMatchObject({
+      role: 'owner',
+      owner_id: recipient.user.id,
+    })
     expect(await getRole(owner, property.id)).toBe('viewer')
   })
 

@@ -2,7 +2,7 @@ import pg from 'pg'
 import { expect, test, vi } from 'vitest'
 import { pullAll, selectRecords, uploadPhoto } from './support/clients'
 import { createParties, getRole } from './support/sharing'
-import { setUpTestServer } from './support/testServer'
+import { DAY_MS, setUpTestServer } from './support/testServer'
 
 const server = setUpTestServer()
 
@@ -31,7 +31,7 @@ async function createSelection() {
     item_id: item.id,
     title: 'Gas check',
     interval_months: 12,
-    next_due_date: '2026-10-14',
+    earliest_due_date: '2026-10-14',
   })
 
   const selection = { scope: 'selected', item_ids: [item.id], document_ids: [document.id] }
@@ -181,7 +181,9 @@ async function countAcceptStatements(itemCount) {
   const { body } = await recipient.post(`/handovers/${id}/accept`)
   const statementCount = querySpy.mock.calls.length
   querySpy.mockRestore()
-  const copies = await server.query('select id from items where property_id = $1', [body.property_id])
+  const copies = await server.query('select id from items where property_id = $1', [
+    body.property_id,
+  ])
   expect(copies).toHaveLength(itemCount)
   return statementCount
 }
@@ -191,3 +193,22 @@ test('accepts 5,000 items with as many SQL statements as 1 item', async () => {
   expect(singleItemCount).toBeGreaterThan(0)
   expect(await countAcceptStatements(5000)).toBe(singleItemCount)
 })
+
+test.each(['selected', 'all'])(
+  "keeps the recipient's files after the sender is purged (scope %s)",
+  async (scope) => {
+    const { owner, recipient, createDocument, handOver } = await createParties(server)
+    const document = await createDocument()
+    const documentIds = scope === 'selected' ? [document.id] : []
+    const { id } = (await handOver({ scope, document_ids: documentIds })).body
+    await recipient.post(`/handovers/${id}/accept`)
+    await owner.post('/me/deletion')
+    server.clock.advance(30 * DAY_MS)
+    await server.runDailyJob('purge_accounts')
+    await server.runDailyJob('clean_up_files')
+    expect(await server.query('select id from users where id = $1', [owner.user.id])).toEqual([])
+    expect((await recipient.get(`/files/${document.storage_key}`)).bytes).toHaveLength(
+      document.size_bytes,
+    )
+  },
+)

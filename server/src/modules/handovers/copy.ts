@@ -58,7 +58,12 @@ export async function copySelection(context: WriteContext, handover: Handover): 
   await createProperty(context, { id: propertyId, name, type, address })
   await insertActiveMembership(transaction, propertyId, sender, 'viewer', now)
   // The sender's original already raises the same warranty and service alerts.
-  await upsertPreference(transaction, { user_id: sender.id, property_id: propertyId, muted: true, updated_at: now })
+  await upsertPreference(transaction, {
+    user_id: sender.id,
+    property_id: propertyId,
+    muted: true,
+    updated_at: now,
+  })
 
   const isTransferredService = belongsToTransferredItem(handover, serviceRecords)
   const transferredServiceIds = transaction
