@@ -7,6 +7,7 @@ import {
   createUser,
   uploadPhoto,
 } from '../support/clients'
+import { createParties } from '../support/sharing'
 import { DAY_MS, setUpTestServer, START_TIME } from '../support/testServer'
 import { logIn, readLatestMail } from './support'
 
@@ -65,6 +66,17 @@ describe('request', () => {
     })
   })
 
+  test.each([
+    ['invite', 'invites'],
+    ['handOver', 'handovers'],
+  ])('cancels a pending %s', async (action, collection) => {
+    const parties = await createParties(server)
+    await parties[action]()
+    await parties.owner.post('/me/deletion')
+    const { body } = await parties.recipient.get('/inbox')
+    expect(body[collection]).toMatchObject([{ status: 'cancelled' }])
+  })
+
   test('is reported at the next login', async () => {
     const { owner } = await createOwner()
     await owner.post('/me/deletion')
@@ -80,6 +92,34 @@ describe('purge', () => {
     for (const text of [owner.user.id, owner.user.email, 'Wilhelmina', property.id]) {
       expect(await server.listTablesContaining(text)).toEqual([])
     }
+  })
+
+  test("leaves no address or name in other people's invites and handovers", async () => {
+    const parties = await createParties(server, { display_name: 'Bartholomew Purged' })
+    const { owner, recipient, path } = parties
+    const fields = { invite_email: recipient.user.email, role: 'editor' }
+    await owner.post(`${path}/members`, fields, { 'idempotency-key': 'invite' })
+    const [invite] = (await recipient.get('/inbox')).body.invites
+    await recipient.post(`/invites/${invite.id}/accept`)
+    await parties.handOver({ to_email: 'buyer@lintel.example' })
+    await owner.post(`/properties/${(await createProperty(owner)).id}/members`, fields)
+    await server.runQueuedJobs()
+    expect(await server.listTablesContaining('Bartholomew')).toContain('public.offers')
+
+    await recipient.post('/me/deletion')
+    await runPurge()
+    expect(await server.listTablesContaining(recipient.user.email)).toEqual([])
+    expect(await server.listTablesContaining('Bartholomew')).toEqual([])
+  })
+
+  test("keeps the invites of an unverified address's real owner", async () => {
+    const { owner, recipient, path, invite } = await createParties(server, { isVerified: false })
+    await invite()
+    await recipient.post('/me/deletion')
+    await runPurge()
+    expect((await owner.get(`${path}/members`)).body.data).toContainEqual(
+      expect.objectContaining({ invite_email: recipient.user.email, status: 'invited' }),
+    )
   })
 
   test('removes attached and unattached files', async () => {

@@ -6,6 +6,7 @@ import {
   pullAll,
   selectRecords,
 } from '../support/clients'
+import { createParties } from '../support/sharing'
 import { MINUTE_MS, setUpTestServer, START_TIME } from '../support/testServer'
 import { createEmail } from './support'
 
@@ -50,4 +51,14 @@ test('leaves no copy of a corrected address', async () => {
   await createProperty(client)
   await client.put('/me/email', { email: createEmail() })
   expect(await server.listTablesContaining(client.user.email)).toEqual([])
+})
+
+test("sends a new name to an invited person's next pull", async () => {
+  const { owner, recipient, invite } = await createParties(server)
+  await invite()
+  const { cursors } = await pullAll(recipient)
+  await owner.patch('/me', { display_name: 'Olive Marsh' })
+  expect(selectRecords(await pullAll(recipient, cursors), 'offers')).toMatchObject([
+    { sender_name: 'Olive Marsh' },
+  ])
 })

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest'
 import { createClient, createProperty, createUser, PASSWORD } from '../support/clients'
+import { createParties } from '../support/sharing'
 import { MINUTE_MS, setUpTestServer, START_TIME } from '../support/testServer'
 import {
   createEmail,
@@ -183,4 +184,25 @@ test('refuses to change a verified address', async () => {
   const client = await createUser(server)
   const { body } = await client.put('/me/email', { email: createEmail() })
   expect(body.code).toBe('email_already_verified')
+})
+
+describe('an invite to an unverified address', () => {
+  async function createInvitedRegistrant() {
+    const { recipient, invite } = await createParties(server, { isVerified: false })
+    await invite()
+    return { registrant: recipient, fields: await requestCode(recipient.user.email) }
+  }
+
+  test('appears once the account verifies it', async () => {
+    const { registrant, fields } = await createInvitedRegistrant()
+    await verify(fields, registrant)
+    expect((await registrant.get('/inbox')).body.invites).toHaveLength(1)
+  })
+
+  test("goes to the address's owner and not to the registrant", async () => {
+    const { registrant, fields } = await createInvitedRegistrant()
+    const addressOwner = createClient(server, (await verify(fields)).body.token)
+    expect((await addressOwner.get('/inbox')).body.invites).toHaveLength(1)
+    expect((await registrant.get('/inbox')).body.invites).toEqual([])
+  })
 })

@@ -3,6 +3,7 @@ import { and, count, eq, ne } from 'drizzle-orm'
 import { DELETION_DELAY_DAYS } from '@domain/accounts'
 import type { Queryable } from '@/database/connection'
 import { ApiError } from '@/http/apiError'
+import { cancelPendingOffers } from '@/modules/inbox/offers'
 import { memberships } from '@/modules/members/tables'
 import { properties } from '@/modules/properties/tables'
 import { lockScopes } from '@/modules/sync/scopes'
@@ -65,6 +66,7 @@ export async function requestDeletion(context: WriteContext): Promise<DeletionSc
   const requestTime = user.deletion_requested_at ?? now
   await updateUserRow(transaction, user.id, { deletion_requested_at: requestTime })
   await revokeSessions(transaction, user.id)
+  await cancelPendingOffers(transaction, user.id, now)
   if (user.email_verified_at && !user.deletion_requested_at) {
     await enqueueDeletionMail(transaction, user.email)
   }

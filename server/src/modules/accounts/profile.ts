@@ -4,6 +4,7 @@ import { normaliseEmail } from '@domain/text'
 import type { Queryable } from '@/database/connection'
 import type { Dependencies } from '@/dependencies'
 import { ApiError } from '@/http/apiError'
+import { offers } from '@/modules/inbox/tables'
 import { memberships } from '@/modules/members/tables'
 import { lockScopes } from '@/modules/sync/scopes'
 import { resolveEditTime } from '@/modules/writes/editTime'
@@ -28,6 +29,11 @@ async function republishMemberships(transaction: Queryable, user: User): Promise
   await transaction.update(memberships).set({ invite_email: user.email }).where(isOwnRow)
 }
 
+/** Rewrites the offers that the user sent, so that their recipients pull the new `sender_name`. */
+async function republishOffers(transaction: Queryable, userId: string): Promise<void> {
+  await transaction.update(offers).set({ sender_id: userId }).where(eq(offers.sender_id, userId))
+}
+
 export async function updateProfile(
   { transaction, user, now }: WriteContext,
   fields: ProfileUpdate,
@@ -40,6 +46,7 @@ export async function updateProfile(
   })
   if (updatedUser.display_name !== storedUser.display_name) {
     await republishMemberships(transaction, updatedUser)
+    await republishOffers(transaction, user.id)
   }
   return updatedUser
 }

@@ -5,6 +5,7 @@ import { normaliseEmail } from '@domain/text'
 import type { Queryable } from '@/database/connection'
 import type { Dependencies } from '@/dependencies'
 import { ApiError } from '@/http/apiError'
+import { deliverPendingOffers } from '@/modules/inbox/offers'
 import { runTransaction } from '@/modules/writes/transaction'
 import { consumeRateLimit } from '@/security/rateLimit'
 import { checkCode, consumeCode, issueCode } from './codes'
@@ -71,8 +72,10 @@ function deriveDisplayName(email: string): string {
   return [...(name.join(' ') || email)].slice(0, MAX_NAME_LENGTH).join('')
 }
 
-function markVerified(transaction: Queryable, userId: string, now: string): Promise<User> {
-  return updateUserRow(transaction, userId, { email_verified_at: now })
+async function markVerified(transaction: Queryable, userId: string, now: string): Promise<User> {
+  const user = await updateUserRow(transaction, userId, { email_verified_at: now })
+  await deliverPendingOffers(transaction, user)
+  return user
 }
 
 /**
