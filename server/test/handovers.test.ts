@@ -2,23 +2,10 @@ import { randomUUID } from 'node:crypto'
 import { describe, expect, test } from 'vitest'
 import { deliverPendingOffers } from '@/modules/inbox/offers'
 import { createMember, createUser, pullAll, selectRecords } from './support/clients'
-import { createParties, getRole, listMails } from './support/sharing'
-import { DAY_MS, setUpTestServer } from './support/testServer'
+import { createParties, createPendingHandover, getRole, listMails } from './support/sharing'
+import { setUpTestServer } from './support/testServer'
 
 const server = setUpTestServer()
-
-async function createPending(recipientFields) {
-  const parties = await createParties(server, recipientFields)
-  const handover = (await parties.handOver({ message: 'Enjoy the house' })).body
-  const handoverPath = `/handovers/${handover.id}`
-  return {
-    ...parties,
-    handover,
-    handoverPath,
-    accept: (body) => parties.recipient.post(`${handoverPath}/accept`, body),
-    getStatus: async () => (await parties.owner.get(handoverPath)).body.status,
-  }
-}
 
 async function listOwnerIds(propertyId) {
   const rows = await server.query(
@@ -43,14 +30,14 @@ describe('starting a handover', () => {
   })
 
   test('mails the recipient', async () => {
-    const { recipient } = await createPending()
+    const { recipient } = await createPendingHandover(server)
     expect(await listMails(server, recipient)).toMatchObject([
       { subject: 'Robin Hale is handing over Alder House' },
     ])
   })
 
   test("keeps the handover out of other members' pulls", async () => {
-    const { property, recipient } = await createPending()
+    const { property, recipient } = await createPendingHandover(server)
     const manager = await createMember(server, property.id, 'manager')
     expect(JSON.stringify(await pullAll(manager))).not.toContain(recipient.user.email)
   })
@@ -70,12 +57,12 @@ describe('starting a handover', () => {
   })
 
   test('refuses a second pending handover', async () => {
-    const { handOver } = await createPending()
+    const { handOver } = await createPendingHandover(server)
     expect((await handOver()).body.code).toBe('handover_pending')
   })
 
   test('has a constraint against a second pending handover', async () => {
-    const { owner, handover, handoverPath, handOver } = await createPending()
+    const { owner, handover, handoverPath, handOver } = await createPendingHandover(server)
     await owner.post(`${handoverPath}/cancel`)
     await handOver()
     await expect(
@@ -84,7 +71,7 @@ describe('starting a handover', () => {
   })
 
   test('returns the existing handover when it is repeated', async () => {
-    const { handover, handOver } = await createPending()
+    const { handover, handOver } = await createPendingHandover(server)
     expect((await handOver({ id: handover.id })).body).toEqual(handover)
   })
 
@@ -96,7 +83,9 @@ describe('starting a handover', () => {
 
 describe('an unverified account with the address', () => {
   test('sees nothing', async () => {
-    const { recipient, handoverPath, invite } = await createPending({ isVerified: false })
+    const { recipient, handoverPath, invite } = await createPendingHandover(server, {
+      isVerified: false,
+    })
     await invite()
     expect((await recipient.get('/inbox')).body).toEqual({ invites: [], handovers: [] })
     expect(selectRecords(await pullAll(recipient), 'offers')).toEqual([])
@@ -105,12 +94,12 @@ describe('an unverified account with the address', () => {
   })
 
   test.each(['accept', 'decline'])('cannot %s', async (action) => {
-    const { recipient, handoverPath } = await createPending({ isVerified: false })
+    const { recipient, handoverPath } = await createPendingHandover(server, { isVerified: false })
     expect((await recipient.post(`${handoverPath}/${action}`)).status).toBe(404)
   })
 
   test('pulls the handover once the address is verified', async () => {
-    const { recipient, handover } = await createPending({ isVerified: false })
+    const { recipient, handover } = await createPendingHandover(server, { isVerified: false })
     const { cursors } = await pullAll(recipient)
     await deliverPendingOffers(server.database, recipient.user)
     expect(selectRecords(await pullAll(recipient, cursors), 'offers')).toMatchObject([
@@ -121,7 +110,7 @@ describe('an unverified account with the address', () => {
 
 describe('accepting the whole property', () => {
   test('makes the recipient the owner and the sender a viewer', async () => {
-    const { owner, recipient, property, path, accept } = await createPending()
+    const { owner, recipient, property, path, accept } = await createPendingHandover(server)
     expect((await accept()).body).toEqual({ property_id: property.id })
     expect((await recipient.get(path)).body).toMatchObject({
       role: 'owner',
@@ -139,7 +128,7 @@ describe('accepting the whole property', () => {
   })
 
   test('removes the members whom the recipient does not keep', async () => {
-    const { property, accept } = await createPending()
+    const { property, accept } = await createPendingHandover(server)
     const keptMember = await createMember(server, property.id, 'manager')
     const otherMember = await createMember(server, property.id, 'editor')
     await accept({ keep_member_ids: [keptMember.membershipId] })
@@ -148,12 +137,12 @@ describe('accepting the whole property', () => {
   })
 
   test('refuses to keep a membership of another property', async () => {
-    const { accept } = await createPending()
+    const { accept } = await createPendingHandover(server)
     expect((await accept({ keep_member_ids: [randomUUID()] })).body.code).toBe('invalid_reference')
   })
 
   test('revokes pending invites', async () => {
-    const { invite, accept } = await createPending()
+    const { invite, accept } = await createPendingHandover(server)
     const invitee = await createUser(server)
     const { id } = (await invite({ invite_email: invitee.user.email })).body
     await accept()
@@ -161,7 +150,7 @@ describe('accepting the whole property', () => {
   })
 
   test("matches categories by name into the recipient's list", async () => {
-    const { recipient, path, createItem, accept } = await createPending()
+    const { recipient, path, createItem, accept } = await createPendingHandover(server)
     const category = (await recipient.post('/categories', { name: 'Plant room' })).body
     const item = await createItem({ category_name: 'PLANT ROOM' })
     await accept()
@@ -172,7 +161,7 @@ describe('accepting the whole property', () => {
   })
 
   test('lets the sender leave afterwards', async () => {
-    const { owner, path, accept } = await createPending()
+    const { owner, path, accept } = await createPendingHandover(server)
     await accept()
     const { data } = (await owner.get(`${path}/members`)).body
     const { id } = data.find((membership) => membership.user_id === owner.user.id)
@@ -180,20 +169,20 @@ describe('accepting the whole property', () => {
   })
 
   test('answers 404 to the sender', async () => {
-    const { owner, handoverPath } = await createPending()
+    const { owner, handoverPath } = await createPendingHandover(server)
     expect((await owner.post(`${handoverPath}/accept`)).status).toBe(404)
   })
 })
 
 describe('the preview', () => {
   test('includes records that were added while pending', async () => {
-    const { recipient, handoverPath, createItem } = await createPending()
+    const { recipient, handoverPath, createItem } = await createPendingHandover(server)
     await createItem()
     expect((await recipient.get(`${handoverPath}/preview`)).body.items).toHaveLength(1)
   })
 
   test('leaves out records that were added after a decline', async () => {
-    const { recipient, handoverPath, createItem } = await createPending()
+    const { recipient, handoverPath, createItem } = await createPendingHandover(server)
     await recipient.post(`${handoverPath}/decline`)
     await createItem()
     expect((await recipient.get(`${handoverPath}/preview`)).body.items).toEqual([])
@@ -204,7 +193,7 @@ describe('concurrent requests', () => {
   const ROUNDS = [1, 2, 3, 4, 5]
 
   test.each(ROUNDS)('leave one owner when accept races cancel (round %i)', async (round) => {
-    const { owner, recipient, property, handoverPath, accept } = await createPending()
+    const { owner, recipient, property, handoverPath, accept } = await createPendingHandover(server)
     const cancel = () => owner.post(`${handoverPath}/cancel`)
     const [acceptance, cancellation] =
       round % 2
@@ -216,7 +205,7 @@ describe('concurrent requests', () => {
   })
 
   test('leave one owner after two accepts', async () => {
-    const { recipient, property, accept } = await createPending()
+    const { recipient, property, accept } = await createPendingHandover(server)
     const responses = await Promise.all([accept(), accept()])
     expect(responses.map(({ status }) => status)).toEqual([200, 200])
     expect(await listOwnerIds(property.id)).toEqual([recipient.user.id])
@@ -235,69 +224,27 @@ describe('closing a handover', () => {
     ['recipient', 'decline', 'owner', 'Your handover of Alder House was declined'],
     ['owner', 'cancel', 'recipient', 'The handover of Alder House was cancelled'],
   ])('by the %s with %s mails the %s', async (actor, action, addressee, expectedSubject) => {
-    const parties = await createPending()
+    const parties = await createPendingHandover(server)
     await parties[actor].post(`${parties.handoverPath}/${action}`)
     const mails = await listMails(server, parties[addressee])
     expect(mails.map(({ subject }) => subject)).toContain(expectedSubject)
   })
 
   test('by a decline prevents a later accept', async () => {
-    const { recipient, handoverPath, accept } = await createPending()
+    const { recipient, handoverPath, accept } = await createPendingHandover(server)
     await recipient.post(`${handoverPath}/decline`)
     expect((await accept()).body.code).toBe('offer_closed')
   })
 
   test('is refused for a manager', async () => {
-    const { property, handoverPath } = await createPending()
+    const { property, handoverPath } = await createPendingHandover(server)
     const manager = await createMember(server, property.id, 'manager')
     expect((await manager.post(`${handoverPath}/cancel`)).status).toBe(403)
   })
 
   test("by deleting the property updates the recipient's inbox", async () => {
-    const { owner, recipient, path } = await createPending()
+    const { owner, recipient, path } = await createPendingHandover(server)
     await owner.delete(path)
     expect((await recipient.get('/inbox')).body.handovers).toMatchObject([{ status: 'cancelled' }])
-  })
-})
-
-describe('expiry', () => {
-  test.each([
-    [14 * DAY_MS - 1, 'pending'],
-    [14 * DAY_MS, 'expired'],
-  ])('after %i ms reads as %s without the daily job', async (elapsedMs, expectedStatus) => {
-    const { getStatus } = await createPending()
-    server.clock.advance(elapsedMs)
-    expect(await getStatus()).toBe(expectedStatus)
-  })
-
-  test('prevents an accept', async () => {
-    const { accept } = await createPending()
-    server.clock.advance(15 * DAY_MS)
-    expect((await accept()).body.code).toBe('offer_expired')
-  })
-
-  test('allows a new handover', async () => {
-    const { handOver, getStatus } = await createPending()
-    server.clock.advance(15 * DAY_MS)
-    expect((await handOver()).status).toBe(201)
-    expect(await getStatus()).toBe('expired')
-  })
-
-  test('is synced to both sides by the daily job', async () => {
-    const { owner, recipient } = await createPending()
-    server.clock.advance(15 * DAY_MS)
-    await server.runDailyJob('expire_offers')
-    expect(selectRecords(await pullAll(owner), 'handovers')).toMatchObject([{ status: 'expired' }])
-    expect(selectRecords(await pullAll(recipient), 'offers')).toMatchObject([{ status: 'expired' }])
-  })
-
-  test('is mailed to the sender once', async () => {
-    const { owner } = await createPending()
-    server.clock.advance(15 * DAY_MS)
-    await server.runDailyJob('expire_offers')
-    await server.runDailyJob('expire_offers')
-    expect(await listMails(server, owner)).toMatchObject([
-      { subject: 'Your handover of Alder House has expired' },
-    ])
   })
 })

@@ -28,3 +28,16 @@ export async function listMails(server, client) {
   await server.runQueuedJobs()
   return server.mailbox.listMessages(client.user.email)
 }
+
+export async function createPendingHandover(server, recipientFields) {
+  const parties = await createParties(server, recipientFields)
+  const handover = (await parties.handOver({ message: 'Enjoy the house' })).body
+  const handoverPath = `/handovers/${handover.id}`
+  return {
+    ...parties,
+    handover,
+    handoverPath,
+    accept: (body) => parties.recipient.post(`${handoverPath}/accept`, body),
+    getStatus: async () => (await parties.owner.get(handoverPath)).body.status,
+  }
+}
