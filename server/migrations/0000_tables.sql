@@ -5,6 +5,15 @@ CREATE TYPE "public"."mime_type" AS ENUM('image/jpeg', 'image/png', 'image/heic'
 CREATE TYPE "public"."handover_scope" AS ENUM('all', 'selected');--> statement-breakpoint
 CREATE TYPE "public"."offer_kind" AS ENUM('invite', 'handover');--> statement-breakpoint
 CREATE TYPE "public"."offer_status" AS ENUM('pending', 'accepted', 'declined', 'cancelled', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."check_kind" AS ENUM('meter', 'key', 'alarm');--> statement-breakpoint
+CREATE TYPE "public"."entry_cleanliness" AS ENUM('professional', 'clean', 'needs_cleaning', 'dirty');--> statement-breakpoint
+CREATE TYPE "public"."entry_condition" AS ENUM('good', 'fair', 'poor', 'damaged');--> statement-breakpoint
+CREATE TYPE "public"."inspection_status" AS ENUM('draft', 'final');--> statement-breakpoint
+CREATE TYPE "public"."inspection_template" AS ENUM('move_in', 'move_out', 'routine', 'blank');--> statement-breakpoint
+CREATE TYPE "public"."liability" AS ENUM('tenant', 'landlord', 'wear_and_tear');--> statement-breakpoint
+CREATE TYPE "public"."meter_type" AS ENUM('electricity', 'gas', 'water', 'heat', 'oil', 'other');--> statement-breakpoint
+CREATE TYPE "public"."photo_source" AS ENUM('camera', 'library');--> statement-breakpoint
+CREATE TYPE "public"."test_result" AS ENUM('working', 'not_working', 'not_tested');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('invited', 'active', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('owner', 'manager', 'editor', 'viewer');--> statement-breakpoint
 CREATE TYPE "public"."property_type" AS ENUM('house', 'flat', 'commercial');--> statement-breakpoint
@@ -117,6 +126,122 @@ CREATE TABLE "offers" (
 	"responded_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "inspection_checks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"inspection_id" uuid NOT NULL,
+	"position" double precision NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"note" text,
+	"liability" "liability",
+	"cost" numeric(12, 2),
+	"baseline_id" uuid,
+	"kind" "check_kind" NOT NULL,
+	"name" text NOT NULL,
+	"location" text,
+	"meter_type" "meter_type",
+	"serial" text,
+	"reading" text,
+	"unit" text,
+	"issued_count" integer,
+	"returned_count" integer,
+	"test_result" "test_result"
+);
+--> statement-breakpoint
+CREATE TABLE "inspection_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"inspection_id" uuid NOT NULL,
+	"position" double precision NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"note" text,
+	"liability" "liability",
+	"cost" numeric(12, 2),
+	"baseline_id" uuid,
+	"room_id" uuid NOT NULL,
+	"element" text NOT NULL,
+	"condition" "entry_condition",
+	"cleanliness" "entry_cleanliness",
+	"quantity" integer,
+	"is_missing" boolean NOT NULL,
+	"item_id" uuid,
+	"continues_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "inspection_files" (
+	"property_id" uuid NOT NULL,
+	"inspection_id" uuid NOT NULL,
+	"storage_key" uuid NOT NULL,
+	"is_signed" boolean NOT NULL,
+	CONSTRAINT "inspection_files_inspection_id_storage_key_pk" PRIMARY KEY("inspection_id","storage_key")
+);
+--> statement-breakpoint
+CREATE TABLE "inspection_photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"inspection_id" uuid NOT NULL,
+	"position" double precision NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"parent_id" uuid NOT NULL,
+	"storage_key" uuid NOT NULL,
+	"sha256" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"source" "photo_source" NOT NULL,
+	"captured_at" text,
+	"added_at" text NOT NULL,
+	"author_id" uuid,
+	"author_name" text,
+	"caption" text,
+	"rotation" integer NOT NULL,
+	"ring" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "inspection_rooms" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"inspection_id" uuid NOT NULL,
+	"position" double precision NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"note" text
+);
+--> statement-breakpoint
+CREATE TABLE "inspection_snapshots" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"inspection_id" uuid NOT NULL,
+	"content" text NOT NULL,
+	"content_hash" text NOT NULL,
+	"signed_name" text NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inspections" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"template" "inspection_template" NOT NULL,
+	"title" text NOT NULL,
+	"date" date NOT NULL,
+	"inspector_name" text,
+	"attendees" jsonb NOT NULL,
+	"currency" char(3) NOT NULL,
+	"status" "inspection_status" DEFAULT 'draft' NOT NULL,
+	"baseline_id" uuid,
+	"supersedes_id" uuid,
+	"holds_late_edits" boolean DEFAULT false NOT NULL,
+	"signed_name" text,
+	"finalised_at" timestamp (3) with time zone,
+	"finalised_by" uuid,
+	"received_at" timestamp (3) with time zone,
+	"content_hash" text,
+	"counts" jsonb,
+	"pdf_key" uuid,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "items" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"property_id" uuid NOT NULL,
@@ -195,6 +320,15 @@ CREATE TABLE "properties" (
 	"address" text,
 	"notes" text,
 	"cover_key" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "report_templates" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"rooms" jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
@@ -285,6 +419,20 @@ ALTER TABLE "handovers" ADD CONSTRAINT "handovers_property_id_properties_id_fk" 
 ALTER TABLE "handovers" ADD CONSTRAINT "handovers_from_user_users_id_fk" FOREIGN KEY ("from_user") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_checks" ADD CONSTRAINT "inspection_checks_inspection_id_inspections_id_fk" FOREIGN KEY ("inspection_id") REFERENCES "public"."inspections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_entries" ADD CONSTRAINT "inspection_entries_inspection_id_inspections_id_fk" FOREIGN KEY ("inspection_id") REFERENCES "public"."inspections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_entries" ADD CONSTRAINT "inspection_entries_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_files" ADD CONSTRAINT "inspection_files_inspection_id_inspections_id_fk" FOREIGN KEY ("inspection_id") REFERENCES "public"."inspections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_files" ADD CONSTRAINT "inspection_files_storage_key_files_id_fk" FOREIGN KEY ("storage_key") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_photos" ADD CONSTRAINT "inspection_photos_inspection_id_inspections_id_fk" FOREIGN KEY ("inspection_id") REFERENCES "public"."inspections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_rooms" ADD CONSTRAINT "inspection_rooms_inspection_id_inspections_id_fk" FOREIGN KEY ("inspection_id") REFERENCES "public"."inspections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspection_snapshots" ADD CONSTRAINT "inspection_snapshots_inspection_id_inspections_id_fk" FOREIGN KEY ("inspection_id") REFERENCES "public"."inspections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_baseline_id_inspections_id_fk" FOREIGN KEY ("baseline_id") REFERENCES "public"."inspections"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_supersedes_id_inspections_id_fk" FOREIGN KEY ("supersedes_id") REFERENCES "public"."inspections"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_finalised_by_users_id_fk" FOREIGN KEY ("finalised_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_pdf_key_files_id_fk" FOREIGN KEY ("pdf_key") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_brand_id_brands_id_fk" FOREIGN KEY ("brand_id") REFERENCES "public"."brands"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -303,6 +451,7 @@ ALTER TABLE "property_preferences" ADD CONSTRAINT "property_preferences_group_id
 ALTER TABLE "properties" ADD CONSTRAINT "properties_id_scopes_id_fk" FOREIGN KEY ("id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "properties" ADD CONSTRAINT "properties_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "properties" ADD CONSTRAINT "properties_cover_key_files_id_fk" FOREIGN KEY ("cover_key") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_templates" ADD CONSTRAINT "report_templates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_attachments" ADD CONSTRAINT "service_attachments_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_attachments" ADD CONSTRAINT "service_attachments_service_record_id_service_records_id_fk" FOREIGN KEY ("service_record_id") REFERENCES "public"."service_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_attachments" ADD CONSTRAINT "service_attachments_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -330,6 +479,20 @@ CREATE INDEX "offers_sender_id_index" ON "offers" USING btree ("sender_id");--> 
 CREATE INDEX "offers_recipient_id_index" ON "offers" USING btree ("recipient_id");--> statement-breakpoint
 CREATE INDEX "offers_to_email_index" ON "offers" USING btree ("to_email") WHERE "offers"."recipient_id" is null;--> statement-breakpoint
 CREATE INDEX "offers_expires_at_index" ON "offers" USING btree ("expires_at") WHERE "offers"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "inspection_checks_inspection_id_index" ON "inspection_checks" USING btree ("inspection_id");--> statement-breakpoint
+CREATE INDEX "inspection_entries_inspection_id_index" ON "inspection_entries" USING btree ("inspection_id");--> statement-breakpoint
+CREATE INDEX "inspection_entries_item_id_index" ON "inspection_entries" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "inspection_files_storage_key_index" ON "inspection_files" USING btree ("storage_key");--> statement-breakpoint
+CREATE INDEX "inspection_photos_inspection_id_index" ON "inspection_photos" USING btree ("inspection_id");--> statement-breakpoint
+CREATE INDEX "inspection_photos_author_id_index" ON "inspection_photos" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "inspection_rooms_inspection_id_index" ON "inspection_rooms" USING btree ("inspection_id");--> statement-breakpoint
+CREATE INDEX "inspection_snapshots_inspection_id_index" ON "inspection_snapshots" USING btree ("inspection_id");--> statement-breakpoint
+CREATE INDEX "inspection_snapshots_property_id_content_hash_index" ON "inspection_snapshots" USING btree ("property_id","content_hash");--> statement-breakpoint
+CREATE INDEX "inspections_property_id_id_index" ON "inspections" USING btree ("property_id","id");--> statement-breakpoint
+CREATE INDEX "inspections_baseline_id_index" ON "inspections" USING btree ("baseline_id");--> statement-breakpoint
+CREATE INDEX "inspections_supersedes_id_index" ON "inspections" USING btree ("supersedes_id");--> statement-breakpoint
+CREATE INDEX "inspections_pdf_key_index" ON "inspections" USING btree ("pdf_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "inspections_late_edits_index" ON "inspections" USING btree ("supersedes_id") WHERE "inspections"."holds_late_edits";--> statement-breakpoint
 CREATE INDEX "items_property_id_id_index" ON "items" USING btree ("property_id","id");--> statement-breakpoint
 CREATE INDEX "items_category_id_index" ON "items" USING btree ("category_id");--> statement-breakpoint
 CREATE INDEX "items_brand_id_index" ON "items" USING btree ("brand_id");--> statement-breakpoint
@@ -346,6 +509,7 @@ CREATE INDEX "property_preferences_property_id_index" ON "property_preferences" 
 CREATE INDEX "property_preferences_group_id_index" ON "property_preferences" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "properties_owner_id_index" ON "properties" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "properties_cover_key_index" ON "properties" USING btree ("cover_key");--> statement-breakpoint
+CREATE INDEX "report_templates_user_id_id_index" ON "report_templates" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "service_attachments_document_id_index" ON "service_attachments" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "service_attachments_property_id_index" ON "service_attachments" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "service_records_property_id_id_index" ON "service_records" USING btree ("property_id","id");--> statement-breakpoint

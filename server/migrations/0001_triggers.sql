@@ -51,3 +51,54 @@ CALL track_changes('handovers', 'property_id');
 CALL track_changes('service_schedules', 'property_id');
 CALL track_changes('service_records', 'property_id');
 CALL track_changes('service_attachments', 'property_id');
+CALL track_changes('inspections', 'property_id');
+CALL track_changes('inspection_rooms', 'property_id');
+CALL track_changes('inspection_entries', 'property_id');
+CALL track_changes('inspection_checks', 'property_id');
+CALL track_changes('inspection_photos', 'property_id');
+CALL track_changes('inspection_snapshots', 'property_id');
+CALL track_changes('report_templates', 'user_id');
+
+-- A snapshot is never updated, and is deleted only by the cascade from its inspection.
+CREATE FUNCTION protect_snapshot() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP = 'DELETE' AND NOT EXISTS (SELECT FROM inspections WHERE id = OLD.inspection_id) THEN
+    RETURN OLD;
+  END IF;
+  RAISE integrity_constraint_violation USING MESSAGE = format('%s of a snapshot is refused', TG_OP);
+END $$;
+CREATE TRIGGER protect_rows BEFORE UPDATE OR DELETE ON inspection_snapshots
+  FOR EACH ROW EXECUTE FUNCTION protect_snapshot();
+CREATE TRIGGER protect_table BEFORE TRUNCATE ON inspection_snapshots
+  FOR EACH STATEMENT EXECUTE FUNCTION protect_snapshot();
+
+-- A final inspection takes its pdf_key once, and loses links to deleted users and drafts. It is
+-- deleted only by the cascade from its property.
+CREATE FUNCTION protect_final_inspection() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  links text[] := ARRAY['pdf_key', 'created_by', 'finalised_by', 'baseline_id', 'supersedes_id'];
+BEGIN
+  IF TG_OP = 'DELETE' AND NOT EXISTS (SELECT FROM properties WHERE id = OLD.property_id) THEN
+    RETURN OLD;
+  END IF;
+  IF TG_OP = 'UPDATE'
+    AND to_jsonb(NEW) - links = to_jsonb(OLD) - links
+    AND (OLD.pdf_key IS NULL OR NEW.pdf_key = OLD.pdf_key)
+    AND jsonb_strip_nulls(to_jsonb(NEW) - 'pdf_key') <@ to_jsonb(OLD)
+  THEN
+    RETURN NEW;
+  END IF;
+  RAISE integrity_constraint_violation
+    USING MESSAGE = format('%s of final inspection %s is refused', TG_OP, OLD.id);
+END $$;
+CREATE TRIGGER protect_rows BEFORE UPDATE OR DELETE ON inspections
+  FOR EACH ROW WHEN (OLD.status = 'final') EXECUTE FUNCTION protect_final_inspection();
+
+-- author_id has no foreign key, because a correction copies photos whose author may be deleted.
+CREATE FUNCTION clear_photo_author() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE inspection_photos SET author_id = NULL, author_name = NULL WHERE author_id = OLD.id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER clear_photo_author AFTER DELETE ON users
+  FOR EACH ROW EXECUTE FUNCTION clear_photo_author();

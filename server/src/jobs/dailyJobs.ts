@@ -4,6 +4,7 @@ import { deleteExpiredCodes } from '@/modules/accounts/codes'
 import { purgeAccounts } from '@/modules/accounts/purge'
 import { cleanUpFiles } from '@/modules/files/cleanUp'
 import { expireOffers } from '@/modules/inbox/offers'
+import { releaseDeletedPhotos } from '@/modules/inspections/service'
 import { deleteExpiredRateLimits } from '@/security/rateLimit'
 
 interface DailyJob {
@@ -18,6 +19,7 @@ export const dailyJobs: Record<string, DailyJob> = {
   send_digests: { hour: 7, run: sendDigests },
   purge_accounts: { hour: 2, run: purgeAccounts },
   delete_expired_codes: { hour: 3, run: deleteExpiredCodes },
+  release_deleted_photos: { hour: 2, run: releaseDeletedPhotos },
   clean_up_files: { hour: 3, run: cleanUpFiles },
   delete_expired_rate_limits: { hour: 3, run: deleteExpiredRateLimits },
 }

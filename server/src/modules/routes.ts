@@ -9,10 +9,12 @@ import { inboxRoutes } from './inbox/routes'
 import { memberRoutes } from './members/routes'
 import { healthRoutes } from './health/routes'
 import { linkRoutes } from './links/routes'
+import { inspectionRoutes } from './inspections/routes'
 import { itemRoutes } from './items/routes'
 import { labelRoutes } from './labels/routes'
 import { preferenceRoutes } from './preferences/routes'
 import { propertyRoutes } from './properties/routes'
+import { reportTemplateRoutes } from './reportTemplates/routes'
 import { serviceRecordRoutes } from './services/recordRoutes'
 import { serviceScheduleRoutes } from './services/scheduleRoutes'
 import { syncRoutes } from './sync/routes'
@@ -26,6 +28,8 @@ export async function registerRoutes(app: FastifyInstance): Promise<void> {
   await app.register(labelRoutes)
   await app.register(itemRoutes)
   await app.register(documentRoutes)
+  await app.register(inspectionRoutes)
+  await app.register(reportTemplateRoutes)
   await app.register(memberRoutes)
   await app.register(handoverRoutes)
   await app.register(inboxRoutes)

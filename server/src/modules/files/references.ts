@@ -1,5 +1,6 @@
 import { sql, type Column, type SQL } from 'drizzle-orm'
 import { documents } from '@/modules/documents/tables'
+import { inspectionFiles, inspections } from '@/modules/inspections/tables'
 import { items } from '@/modules/items/tables'
 import { properties } from '@/modules/properties/tables'
 import { files } from './tables'
@@ -9,6 +10,8 @@ const referenceColumns: { key: Column; scope: Column }[] = [
   { key: properties.cover_key, scope: properties.id },
   { key: items.photo_key, scope: items.property_id },
   { key: documents.storage_key, scope: documents.property_id },
+  { key: inspections.pdf_key, scope: inspections.property_id },
+  { key: inspectionFiles.storage_key, scope: inspectionFiles.property_id },
 ]
 
 /** A subquery, correlated with `files`, of the scopes whose records refer to the file. */

@@ -2,6 +2,9 @@ import type { Queryable } from '@/database/connection'
 import { listUsersByIds } from '@/modules/accounts/repository'
 import { listDocumentLinksByIds } from '@/modules/documents/links'
 import { listDocumentsByIds } from '@/modules/documents/repository'
+import { createContentSource } from '@/modules/inspections/contentRepository'
+import { listInspectionsByIds, listSnapshotsByIds } from '@/modules/inspections/repository'
+import * as inspectionTables from '@/modules/inspections/tables'
 import { listItemsByIds } from '@/modules/items/repository'
 import { createLabelSource } from '@/modules/labels/repository'
 import { brands, categories, propertyGroups } from '@/modules/labels/tables'
@@ -10,6 +13,7 @@ import { listOffersByIds } from '@/modules/inbox/repository'
 import { listMembershipsByIds } from '@/modules/members/repository'
 import { listPreferencesByIds } from '@/modules/preferences/repository'
 import { listPropertiesByIds } from '@/modules/properties/repository'
+import { listReportTemplatesByIds } from '@/modules/reportTemplates/repository'
 import * as services from '@/modules/services/repository'
 
 /** Loads records in their API shape. An id that it does not return is pulled as a delete. */
@@ -30,6 +34,13 @@ export const syncSources: Record<string, SyncSource> = {
   items: listItemsByIds,
   documents: listDocumentsByIds,
   document_links: listDocumentLinksByIds,
+  inspections: listInspectionsByIds,
+  inspection_rooms: createContentSource(inspectionTables.inspectionRooms),
+  inspection_entries: createContentSource(inspectionTables.inspectionEntries),
+  inspection_checks: createContentSource(inspectionTables.inspectionChecks),
+  inspection_photos: createContentSource(inspectionTables.inspectionPhotos),
+  inspection_snapshots: listSnapshotsByIds,
+  report_templates: listReportTemplatesByIds,
   offers: listOffersByIds,
   handovers: listHandoversByIds,
 }
