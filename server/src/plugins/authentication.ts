@@ -1,7 +1,7 @@
 import fastifyPlugin from 'fastify-plugin'
 import { ApiError } from '@/http/apiError'
 import type { User } from '@/modules/accounts/schemas'
-import { findSessionUser } from '@/modules/accounts/sessions'
+import { prepareSessionLookup } from '@/modules/accounts/sessions'
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -20,11 +20,12 @@ export function getBearerToken(authorization: string | undefined): string | unde
 
 export const authenticationPlugin = fastifyPlugin(async (app) => {
   app.decorateRequest('user')
+  const findSessionUser = prepareSessionLookup(app.dependencies.database)
 
   app.addHook('onRequest', async (request) => {
     if (request.is404 || request.routeOptions.config.isPublic) return
     const token = getBearerToken(request.headers.authorization)
-    const user = token && (await findSessionUser(app.dependencies.database, token))
+    const user = token && (await findSessionUser(token))
     if (!user) {
       throw new ApiError(401, 'unauthenticated', 'The Authorization header has no valid session')
     }

@@ -1,4 +1,4 @@
-import { and, eq, ne } from 'drizzle-orm'
+import { and, eq, ne, sql } from 'drizzle-orm'
 import type { Queryable } from '@/database/connection'
 import { createToken, hashToken } from '@/security/tokens'
 import { userColumns } from './repository'
@@ -17,16 +17,21 @@ export async function createSession(
   return { token, user }
 }
 
-export async function findSessionUser(
+/** Builds and plans the SQL once, for a caller that looks up a session on every request. */
+export function prepareSessionLookup(
   database: Queryable,
-  token: string,
-): Promise<User | undefined> {
-  const [user] = await database
+): (token: string) => Promise<User | undefined> {
+  const statement = database
     .select(userColumns)
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.user_id))
-    .where(eq(sessions.token_hash, hashToken(token)))
-  return user
+    .where(eq(sessions.token_hash, sql.placeholder('tokenHash')))
+    .prepare('find_session_user')
+  return async (token) => (await statement.execute({ tokenHash: hashToken(token) }))[0]
+}
+
+export function findSessionUser(database: Queryable, token: string): Promise<User | undefined> {
+  return prepareSessionLookup(database)(token)
 }
 
 export async function deleteSession(database: Queryable, token: string): Promise<void> {

@@ -1,4 +1,5 @@
-import { and, eq, max, type SQL } from 'drizzle-orm'
+import { and, eq, max, sql, type SQL } from 'drizzle-orm'
+import { toIsoInstant } from '@/database/columns'
 import type { Queryable } from '@/database/connection'
 import { getSingleRow, matchesAnyId } from '@/database/queries'
 import { isAfterCursor, toPage, type Page } from '@/http/paging'
@@ -12,22 +13,28 @@ function isSelectedItem(propertyId: string, ids: string[]): SQL | undefined {
   return and(eq(items.property_id, propertyId), matchesAnyId(items.id, ids))
 }
 
+/** Runs a statement that returns whole rows. Drizzle's row mapping costs more than the query. */
+async function queryItems(database: Queryable, statement: SQL): Promise<Item[]> {
+  const { rows } = await database.execute<Item>(statement)
+  for (const row of rows) {
+    row.created_at = toIsoInstant(row.created_at)
+    row.updated_at = toIsoInstant(row.updated_at)
+  }
+  return rows
+}
+
 export async function listItemPage(
   database: Queryable,
   propertyId: string,
   query: PageQuery,
 ): Promise<Page<Item>> {
-  const rows = await database
-    .select()
-    .from(items)
-    .where(and(eq(items.property_id, propertyId), isAfterCursor(items.id, query)))
-    .orderBy(items.id)
-    .limit(query.limit + 1)
-  return toPage(rows, query)
+  const condition = and(eq(items.property_id, propertyId), isAfterCursor(items.id, query))
+  const statement = sql`select * from items where ${condition} order by id limit ${query.limit + 1}`
+  return toPage(await queryItems(database, statement), query)
 }
 
 export function listItemsByIds(database: Queryable, ids: string[]): Promise<Item[]> {
-  return database.select().from(items).where(matchesAnyId(items.id, ids))
+  return queryItems(database, sql`select * from items where ${matchesAnyId(items.id, ids)}`)
 }
 
 export async function findItem(
@@ -35,10 +42,8 @@ export async function findItem(
   propertyId: string,
   id: string,
 ): Promise<Item | undefined> {
-  const [item] = await database
-    .select()
-    .from(items)
-    .where(and(eq(items.property_id, propertyId), eq(items.id, id)))
+  const statement = sql`select * from items where property_id = ${propertyId} and id = ${id}`
+  const [item] = await queryItems(database, statement)
   return item
 }
 
@@ -55,7 +60,8 @@ export async function findLatestEditTime(
 }
 
 export async function insertItem(transaction: Queryable, values: ItemValues): Promise<Item> {
-  return getSingleRow(await transaction.insert(items).values(values).returning())
+  const insert = transaction.insert(items).values(values).getSQL()
+  return getSingleRow(await queryItems(transaction, sql`${insert} returning *`))
 }
 
 export async function updateItemRow(
@@ -63,9 +69,8 @@ export async function updateItemRow(
   id: string,
   values: Partial<ItemValues>,
 ): Promise<Item> {
-  return getSingleRow(
-    await transaction.update(items).set(values).where(eq(items.id, id)).returning(),
-  )
+  const update = transaction.update(items).set(values).where(eq(items.id, id)).getSQL()
+  return getSingleRow(await queryItems(transaction, sql`${update} returning *`))
 }
 
 /** Returns the number of updated rows. */

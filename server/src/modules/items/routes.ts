@@ -22,6 +22,8 @@ export const itemRoutes: FastifyPluginAsyncTypebox = async (app) => {
         querystring: PageQuery,
         response: { 200: definePage(Item) },
       },
+      // A row is exactly an `Item`, and the native serialiser is faster than the compiled one.
+      serializerCompiler: () => JSON.stringify,
     },
     ({ user, params, query }) => listItems(app.dependencies.database, user.id, params.id, query),
   )

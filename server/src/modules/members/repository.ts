@@ -36,6 +36,8 @@ export async function findRole(
     .select({ role: memberships.role })
     .from(memberships)
     .where(and(isActiveMembershipOf(userId), eq(memberships.property_id, propertyId)))
+    .prepare('find_role')
+    .execute()
   return membership?.role
 }
 

@@ -9,12 +9,9 @@ export async function insertScope(transaction: Queryable, id: string): Promise<v
 
 /** Serialises writers of these scopes until commit. The id order prevents deadlocks. */
 export async function lockScopes(transaction: Queryable, ids: readonly string[]): Promise<void> {
-  await transaction
-    .select({ id: scopes.id })
-    .from(scopes)
-    .where(matchesAnyId(scopes.id, ids))
-    .orderBy(scopes.id)
-    .for('no key update')
+  await transaction.execute(
+    sql`select from scopes where ${matchesAnyId(scopes.id, ids)} order by id for no key update`,
+  )
 }
 
 /** Cascades to the properties or users with these ids, and to all of their records. */
