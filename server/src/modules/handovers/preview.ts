@@ -3,6 +3,7 @@ import type { Queryable } from '@/database/connection'
 import { users } from '@/modules/accounts/tables'
 import { documents } from '@/modules/documents/tables'
 import type { HandoverPreview } from '@/modules/inbox/schemas'
+import { inspections } from '@/modules/inspections/tables'
 import { items } from '@/modules/items/tables'
 import { memberships } from '@/modules/members/tables'
 import { serviceRecords } from '@/modules/services/tables'
@@ -57,7 +58,9 @@ export async function buildPreview(
       serviceRecords,
       belongsToTransferredItem(handover, serviceRecords),
     ),
-    inspection_count: 0,
+    inspection_count: isWholeProperty
+      ? await database.$count(inspections, eq(inspections.property_id, property_id))
+      : 0,
     members: isWholeProperty ? await listOtherMembers(database, property_id, to_email) : [],
   }
 }
