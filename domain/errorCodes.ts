@@ -25,6 +25,8 @@ export const ERROR_CODES = [
   'report_too_large',
   'too_many_photos',
   'photo_mismatch',
+  'review_closed',
+  'review_limit_reached',
   'payload_too_large',
   'file_too_large',
   'unsupported_file_type',

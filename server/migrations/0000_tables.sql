@@ -333,6 +333,39 @@ CREATE TABLE "report_templates" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "review_comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "review_comments_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"property_id" uuid NOT NULL,
+	"inspection_id" uuid NOT NULL,
+	"link_id" uuid NOT NULL,
+	"entry_id" uuid,
+	"entry_label" text,
+	"body" text NOT NULL,
+	"is_reply" boolean NOT NULL,
+	"author_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "review_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"property_id" uuid NOT NULL,
+	"inspection_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"recipient_name" text NOT NULL,
+	"recipient_email" text,
+	"message" text,
+	"sent_by" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"opened_at" timestamp (3) with time zone,
+	"acknowledged_at" timestamp (3) with time zone,
+	"acknowledged_name" text,
+	"revoked_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "review_links_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "service_attachments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"property_id" uuid NOT NULL,
@@ -452,6 +485,11 @@ ALTER TABLE "properties" ADD CONSTRAINT "properties_id_scopes_id_fk" FOREIGN KEY
 ALTER TABLE "properties" ADD CONSTRAINT "properties_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "properties" ADD CONSTRAINT "properties_cover_key_files_id_fk" FOREIGN KEY ("cover_key") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_templates" ADD CONSTRAINT "report_templates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_comments" ADD CONSTRAINT "review_comments_inspection_id_inspections_id_fk" FOREIGN KEY ("inspection_id") REFERENCES "public"."inspections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_comments" ADD CONSTRAINT "review_comments_link_id_review_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."review_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_comments" ADD CONSTRAINT "review_comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_links" ADD CONSTRAINT "review_links_inspection_id_inspections_id_fk" FOREIGN KEY ("inspection_id") REFERENCES "public"."inspections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_links" ADD CONSTRAINT "review_links_sent_by_users_id_fk" FOREIGN KEY ("sent_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_attachments" ADD CONSTRAINT "service_attachments_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_attachments" ADD CONSTRAINT "service_attachments_service_record_id_service_records_id_fk" FOREIGN KEY ("service_record_id") REFERENCES "public"."service_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_attachments" ADD CONSTRAINT "service_attachments_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -510,6 +548,12 @@ CREATE INDEX "property_preferences_group_id_index" ON "property_preferences" USI
 CREATE INDEX "properties_owner_id_index" ON "properties" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "properties_cover_key_index" ON "properties" USING btree ("cover_key");--> statement-breakpoint
 CREATE INDEX "report_templates_user_id_id_index" ON "report_templates" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "review_comments_link_id_index" ON "review_comments" USING btree ("link_id");--> statement-breakpoint
+CREATE INDEX "review_comments_inspection_id_index" ON "review_comments" USING btree ("inspection_id");--> statement-breakpoint
+CREATE INDEX "review_comments_author_id_index" ON "review_comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "review_links_inspection_id_index" ON "review_links" USING btree ("inspection_id");--> statement-breakpoint
+CREATE INDEX "review_links_property_id_index" ON "review_links" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "review_links_sent_by_index" ON "review_links" USING btree ("sent_by");--> statement-breakpoint
 CREATE INDEX "service_attachments_document_id_index" ON "service_attachments" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "service_attachments_property_id_index" ON "service_attachments" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "service_records_property_id_id_index" ON "service_records" USING btree ("property_id","id");--> statement-breakpoint

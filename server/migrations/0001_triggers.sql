@@ -58,6 +58,8 @@ CALL track_changes('inspection_checks', 'property_id');
 CALL track_changes('inspection_photos', 'property_id');
 CALL track_changes('inspection_snapshots', 'property_id');
 CALL track_changes('report_templates', 'user_id');
+CALL track_changes('review_links', 'property_id');
+CALL track_changes('review_comments', 'property_id');
 
 -- A snapshot is never updated, and is deleted only by the cascade from its inspection.
 CREATE FUNCTION protect_snapshot() RETURNS trigger LANGUAGE plpgsql AS $$

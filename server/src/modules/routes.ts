@@ -15,6 +15,8 @@ import { labelRoutes } from './labels/routes'
 import { preferenceRoutes } from './preferences/routes'
 import { propertyRoutes } from './properties/routes'
 import { reportTemplateRoutes } from './reportTemplates/routes'
+import { reviewPageRoutes } from './reviews/pageRoutes'
+import { reviewLinkRoutes } from './reviews/routes'
 import { serviceRecordRoutes } from './services/recordRoutes'
 import { serviceScheduleRoutes } from './services/scheduleRoutes'
 import { syncRoutes } from './sync/routes'
@@ -30,6 +32,8 @@ export async function registerRoutes(app: FastifyInstance): Promise<void> {
   await app.register(documentRoutes)
   await app.register(inspectionRoutes)
   await app.register(reportTemplateRoutes)
+  await app.register(reviewLinkRoutes)
+  await app.register(reviewPageRoutes)
   await app.register(memberRoutes)
   await app.register(handoverRoutes)
   await app.register(inboxRoutes)

@@ -55,13 +55,24 @@ function convertError(error: FastifyError): ApiError | undefined {
   return undefined
 }
 
-export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { statusCode, code, message, details } =
+/** Logs a failure and sets the reply's status and headers. The caller sends the body. */
+export function prepareErrorReply(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): ApiError {
+  const apiError =
     convertError(error) ?? new ApiError(500, 'internal_error', `Request ${request.id} failed`)
+  const { statusCode, details } = apiError
   if (statusCode >= 500) request.log.error({ err: error }, 'Request failed')
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds)
+  reply.status(statusCode)
+  return apiError
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, message, details } = prepareErrorReply(error, request, reply)
   reply
-    .status(statusCode)
     .type('application/json')
     .send({ ...details.extraFields, code, message, field_errors: details.fieldErrors })
 }

@@ -7,12 +7,17 @@ export const BinaryResponse = {
   content: { 'application/octet-stream': { schema: Type.Unsafe<unknown>({ type: 'string' }) } },
 }
 
-export async function sendFile(reply: FastifyReply, path: string, mime: string): Promise<void> {
+export async function sendFile(
+  reply: FastifyReply,
+  path: string,
+  mime: string,
+  cacheControl = 'private, no-cache',
+): Promise<void> {
   const handle = await open(path)
   const { size } = await handle.stat()
   await reply
     .type(mime)
     .header('content-length', size)
-    .header('cache-control', 'private, no-cache')
+    .header('cache-control', cacheControl)
     .send(handle.createReadStream())
 }

@@ -10,6 +10,7 @@ import {
 } from '@/modules/members/repository'
 import { memberships } from '@/modules/members/tables'
 import { updatePropertyRow } from '@/modules/properties/repository'
+import { revokeReviewLinks } from '@/modules/reviews/repository'
 import type { WriteContext } from '@/modules/writes/transaction'
 import type { Handover } from './schemas'
 
@@ -28,6 +29,7 @@ export async function moveProperty(
     not(matchesAnyId(memberships.id, keptMembershipIds)),
   )
   await revokeInvites(transaction, isInProperty, now)
+  await revokeReviewLinks(transaction, propertyId, now)
   await removeMemberships(transaction, isUnkeptMember, now)
 
   // The sender steps down first, because a unique index allows one owner.

@@ -32,10 +32,10 @@ type OfferFields = Pick<
   'id' | 'kind' | 'to_email' | 'message' | 'group_name' | 'properties' | 'preview'
 >
 
-/** Every request that mails an offer passes this: a verified sender, within the rate limit. */
+/** Every request that mails another person passes this: a verified sender, within the rate limit. */
 export async function authoriseSending({ transaction, user, now }: WriteContext): Promise<void> {
   if (!user.email_verified_at) {
-    throw new ApiError(403, 'email_not_verified', 'Sending an offer requires a verified email')
+    throw new ApiError(403, 'email_not_verified', 'Sending mail requires a verified email')
   }
   await consumeRateLimit(transaction, OFFER_RATE_LIMIT, user.id, now)
 }

@@ -14,6 +14,7 @@ import { listMembershipsByIds } from '@/modules/members/repository'
 import { listPreferencesByIds } from '@/modules/preferences/repository'
 import { listPropertiesByIds } from '@/modules/properties/repository'
 import { listReportTemplatesByIds } from '@/modules/reportTemplates/repository'
+import { listCommentsByIds, listLinksByIds } from '@/modules/reviews/repository'
 import * as services from '@/modules/services/repository'
 
 /** Loads records in their API shape. An id that it does not return is pulled as a delete. */
@@ -40,6 +41,8 @@ export const syncSources: Record<string, SyncSource> = {
   inspection_checks: createContentSource(inspectionTables.inspectionChecks),
   inspection_photos: createContentSource(inspectionTables.inspectionPhotos),
   inspection_snapshots: listSnapshotsByIds,
+  review_links: listLinksByIds,
+  review_comments: listCommentsByIds,
   report_templates: listReportTemplatesByIds,
   offers: listOffersByIds,
   handovers: listHandoversByIds,
