@@ -17,6 +17,8 @@ CREATE TYPE "public"."test_result" AS ENUM('working', 'not_working', 'not_tested
 CREATE TYPE "public"."membership_status" AS ENUM('invited', 'active', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('owner', 'manager', 'editor', 'viewer');--> statement-breakpoint
 CREATE TYPE "public"."property_type" AS ENUM('house', 'flat', 'commercial');--> statement-breakpoint
+CREATE TYPE "public"."scan_failure_reason" AS ENUM('no_receipt', 'corrupt_file', 'password_protected', 'image_too_large', 'timeout', 'extraction_failed');--> statement-breakpoint
+CREATE TYPE "public"."scan_status" AS ENUM('queued', 'extracting', 'review', 'saved', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."service_type" AS ENUM('repair', 'service', 'install');--> statement-breakpoint
 CREATE TABLE "email_codes" (
 	"email" text NOT NULL,
@@ -366,6 +368,20 @@ CREATE TABLE "review_links" (
 	CONSTRAINT "review_links_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
+CREATE TABLE "scans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"storage_key" uuid,
+	"mime" "mime_type" NOT NULL,
+	"status" "scan_status" NOT NULL,
+	"extracted" jsonb,
+	"error" "scan_failure_reason",
+	"document_id" uuid,
+	"attempt_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "service_attachments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"property_id" uuid NOT NULL,
@@ -490,6 +506,8 @@ ALTER TABLE "review_comments" ADD CONSTRAINT "review_comments_link_id_review_lin
 ALTER TABLE "review_comments" ADD CONSTRAINT "review_comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_links" ADD CONSTRAINT "review_links_inspection_id_inspections_id_fk" FOREIGN KEY ("inspection_id") REFERENCES "public"."inspections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_links" ADD CONSTRAINT "review_links_sent_by_users_id_fk" FOREIGN KEY ("sent_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_storage_key_files_id_fk" FOREIGN KEY ("storage_key") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_attachments" ADD CONSTRAINT "service_attachments_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_attachments" ADD CONSTRAINT "service_attachments_service_record_id_service_records_id_fk" FOREIGN KEY ("service_record_id") REFERENCES "public"."service_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_attachments" ADD CONSTRAINT "service_attachments_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -554,6 +572,8 @@ CREATE INDEX "review_comments_author_id_index" ON "review_comments" USING btree 
 CREATE INDEX "review_links_inspection_id_index" ON "review_links" USING btree ("inspection_id");--> statement-breakpoint
 CREATE INDEX "review_links_property_id_index" ON "review_links" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "review_links_sent_by_index" ON "review_links" USING btree ("sent_by");--> statement-breakpoint
+CREATE INDEX "scans_user_id_id_index" ON "scans" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "scans_storage_key_index" ON "scans" USING btree ("storage_key");--> statement-breakpoint
 CREATE INDEX "service_attachments_document_id_index" ON "service_attachments" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "service_attachments_property_id_index" ON "service_attachments" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "service_records_property_id_id_index" ON "service_records" USING btree ("property_id","id");--> statement-breakpoint

@@ -104,3 +104,4 @@ BEGIN
 END $$;
 CREATE TRIGGER clear_photo_author AFTER DELETE ON users
   FOR EACH ROW EXECUTE FUNCTION clear_photo_author();
+CALL track_changes('scans', 'user_id');

@@ -18,6 +18,7 @@ const Settings = Type.Object({
   TLS_KEY_FILE: Type.Optional(Type.String({ minLength: 1 })),
   TRUSTED_PROXIES: Type.Optional(Type.String({ minLength: 1 })),
   CORS_ORIGINS: Type.Optional(Type.String({ minLength: 1 })),
+  EXTRACTION_WORKER_COUNT: Type.Integer({ minimum: 1, maximum: 64, default: 2 }),
   LOG_LEVEL: Type.Enum(['silent', 'error', 'warn', 'info', 'debug'], { default: 'info' }),
 })
 

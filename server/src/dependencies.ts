@@ -1,5 +1,6 @@
 import type { Configuration } from '@/configuration'
 import type { Database } from '@/database/connection'
+import type { ReceiptExtractor } from '@/extraction/extractor'
 import type { Mailer } from '@/mail/mailer'
 import type { FileStorage } from '@/storage/fileStorage'
 
@@ -13,6 +14,7 @@ export interface Dependencies {
   database: Database
   mailer: Mailer
   storage: FileStorage
+  extractor: ReceiptExtractor
   clock: Clock
 }
 

@@ -3,6 +3,7 @@ import { buildApp } from '@/app'
 import { readConfiguration } from '@/configuration'
 import { connectDatabase } from '@/database/connection'
 import type { Dependencies } from '@/dependencies'
+import { createWorkerPoolExtractor } from '@/extraction/workerPool'
 import { startJobRunner } from '@/jobs/runner'
 import { createMailer } from '@/mail/mailer'
 import { createFileStorage } from '@/storage/fileStorage'
@@ -15,6 +16,7 @@ const dependencies: Dependencies = {
   database: await connectDatabase(configuration.DATABASE_URL),
   mailer: createMailer(configuration),
   storage: await createFileStorage(configuration.STORAGE_DIRECTORY),
+  extractor: createWorkerPoolExtractor({ workerCount: configuration.EXTRACTION_WORKER_COUNT }),
   clock: { now: () => new Date() },
 }
 
@@ -25,6 +27,7 @@ closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err, signal }) => {
   if (err) app.log.error({ err }, 'Shutting down after an unhandled error')
   else app.log.info({ signal }, 'Shutting down')
   await Promise.all([app.close(), jobRunner.stop()])
+  await dependencies.extractor.close()
   await dependencies.database.$client.end()
 })
 

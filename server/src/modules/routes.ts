@@ -17,6 +17,7 @@ import { propertyRoutes } from './properties/routes'
 import { reportTemplateRoutes } from './reportTemplates/routes'
 import { reviewPageRoutes } from './reviews/pageRoutes'
 import { reviewLinkRoutes } from './reviews/routes'
+import { scanRoutes } from './scans/routes'
 import { serviceRecordRoutes } from './services/recordRoutes'
 import { serviceScheduleRoutes } from './services/scheduleRoutes'
 import { syncRoutes } from './sync/routes'
@@ -42,5 +43,6 @@ export async function registerRoutes(app: FastifyInstance): Promise<void> {
   await app.register(serviceScheduleRoutes)
   await app.register(alertRoutes)
   await app.register(unsubscribeRoutes)
+  await app.register(scanRoutes)
   await app.register(syncRoutes)
 }

@@ -10,6 +10,7 @@ import { createTaskList } from '@/jobs/runner'
 import { createMailer } from '@/mail/mailer'
 import { createFileStorage } from '@/storage/fileStorage'
 import { createDatabase, dropDatabase, getDatabaseUrl } from './databases'
+import { createFixedExtractor } from './fixedExtractor'
 import { startMailbox } from './mailbox'
 
 export const START_TIME = '2026-06-15T12:00:00.000Z'
@@ -75,6 +76,7 @@ export function setUpTestServer(dependencyOverrides = {}) {
       database: server.database,
       mailer: createMailer(configuration),
       storage: await createFileStorage(storageDirectory),
+      extractor: createFixedExtractor(),
       clock: server.clock,
       ...dependencyOverrides,
     }

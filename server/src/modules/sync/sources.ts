@@ -15,6 +15,7 @@ import { listPreferencesByIds } from '@/modules/preferences/repository'
 import { listPropertiesByIds } from '@/modules/properties/repository'
 import { listReportTemplatesByIds } from '@/modules/reportTemplates/repository'
 import { listCommentsByIds, listLinksByIds } from '@/modules/reviews/repository'
+import { listScansByIds } from '@/modules/scans/repository'
 import * as services from '@/modules/services/repository'
 
 /** Loads records in their API shape. An id that it does not return is pulled as a delete. */
@@ -44,6 +45,7 @@ export const syncSources: Record<string, SyncSource> = {
   review_links: listLinksByIds,
   review_comments: listCommentsByIds,
   report_templates: listReportTemplatesByIds,
+  scans: listScansByIds,
   offers: listOffersByIds,
   handovers: listHandoversByIds,
 }
