@@ -118,11 +118,11 @@ function resolveRowEditTime(
 function applyUpsert(draft: Draft, change: RowUpsert, context: ChangeContext): void {
   const editTime = resolveRowEditTime(draft, change.id, change.updated_at, context.now)
   const content = upsertContent(draft.content, change, context)
-  if (!draft.editTimes.has(change.id)) {
-    assertWithinLimits(content)
-  } else if (listRows(content).length > listRows(draft.content).length) {
+  const isCreate = listRows(content).length > listRows(draft.content).length
+  if (isCreate && draft.editTimes.has(change.id)) {
     throw new ApiError(409, 'conflict', `id ${change.id} belongs to a row of another table`)
   }
+  if (isCreate) assertWithinLimits(content)
   draft.content = content
   draft.editTimes.set(change.id, editTime)
 }

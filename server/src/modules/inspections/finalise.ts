@@ -96,9 +96,8 @@ function overlayEdits(base: Draft, edited: Draft, signed: Draft): Draft {
       .filter(isEdited)
       .map(({ id }) => id),
   )
-  const { details, detailsEditTime } = isDeepStrictEqual(edited.details, signed.details)
-    ? base
-    : { details: edited.details, detailsEditTime: edited.detailsEditTime }
+  const hasEditedDetails = !isDeepStrictEqual(edited.details, signed.details)
+  const { details, detailsEditTime } = hasEditedDetails ? edited : base
   return {
     details,
     detailsEditTime,

@@ -2,7 +2,8 @@ const RULES = `
 html { scroll-padding: 96px 0; }
 body { padding-bottom: 112px; font-family: 'Source Sans 3', system-ui, sans-serif; }
 h1, h2, h3, .brand, .button, .label { font-family: 'DM Sans', system-ui, sans-serif; }
-h1 { margin: 0 0 14px; font-size: 28px; letter-spacing: -0.01em; }
+time { white-space: nowrap; }
+h1 { margin: 8px 0 14px; font-size: 28px; letter-spacing: -0.01em; }
 h2, h3, figure, blockquote { margin: 0; }
 p, ul { margin: 8px 0 0; }
 :is(.card, .entry) > :first-child, p.secondary { margin-top: 0; }
@@ -37,14 +38,14 @@ p.card { margin-top: 0; }
 .hero .row { align-items: flex-start; }
 .hero img { flex: none; width: 56px; height: 56px; border-radius: 10px; object-fit: cover; }
 .figures { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 16px; margin-top: 8px; }
-.figures b { display: block; color: var(--tone, var(--title)); font-size: 26px; line-height: 1.2; }
+.figures b { display: block; color: var(--tone, var(--title)); font-size: clamp(20px, 6.6vw, 26px); line-height: 1.2; }
 
 .jumps { display: flex; gap: 8px; margin: 0 -16px; padding: 4px 16px; overflow-x: auto; scrollbar-width: none; }
 .jumps a { flex: none; padding: 10px 16px; border: 1px solid var(--outline); border-radius: 23px; background: var(--surface); color: var(--body); font-size: 15px; font-weight: 600; text-decoration: none; }
 .facts { margin: 6px 0 0; }
-.facts div { display: flex; justify-content: space-between; gap: 16px; padding: 4px 0; }
-.facts dt { flex: none; max-width: 55%; color: var(--secondary); }
-.facts dd { margin: 0; color: var(--title); text-align: end; }
+.facts div { display: flex; flex-wrap: wrap; gap: 0 12px; padding: 4px 0; }
+.facts dt { color: var(--secondary); }
+.facts dd { margin: 0 0 0 auto; color: var(--title); text-align: end; }
 .note { white-space: pre-wrap; }
 .earlier { margin-top: 8px; }
 .earlier .note, .comment .note { margin: 0; }
@@ -56,10 +57,11 @@ p.hash { margin-top: 10px; }
 .sides > div { display: grid; grid-row: span 3; grid-template-rows: subgrid; align-items: start; }
 .sides .photos { grid-template-columns: minmax(0, 1fr); }
 .sides .chips { margin-top: 4px; }
-.tile { display: grid; place-items: center; aspect-ratio: 4 / 3; overflow: hidden; border-radius: 10px; background: var(--raised); }
+.tile { position: relative; display: grid; place-items: center; aspect-ratio: 4 / 3; overflow: hidden; border-radius: 10px; background: var(--raised); }
 .tile.empty { margin-top: 10px; color: var(--secondary); font-size: 14px; }
 .image { position: relative; display: block; aspect-ratio: var(--ratio); overflow: hidden; }
-.tile .image { width: min(100%, 75% * var(--ratio)); }
+.tile > .image { position: absolute; top: 50%; left: 50%; width: max(100%, 75% * var(--ratio)); translate: -50% -50%; }
+.tile > .image:has(svg) { width: min(100%, 75% * var(--ratio)); }
 .image img { position: absolute; top: 50%; left: 50%; translate: -50% -50%; }
 .image svg { position: absolute; inset: 0; width: 100%; height: 100%; }
 .image circle { fill: none; stroke: #FFFFFF; stroke-width: 5px; vector-effect: non-scaling-stroke; }
@@ -73,7 +75,12 @@ figcaption span { display: block; color: var(--body); }
 summary, .action { display: flex; align-items: center; width: fit-content; min-height: 44px; color: var(--accent); font-size: 15px; font-weight: 600; text-decoration: none; cursor: pointer; }
 summary::-webkit-details-marker { display: none; }
 summary:active, .action:active, .tile:active, .jumps a:active { opacity: 0.7; }
-:is(.entry, .card) > :is(details:not([open]), .action):last-child { margin-bottom: -10px; }
+.entry > :is(details:not([open], .composer), .action), .card > :is(details:not([open]), .action):last-child { margin-bottom: -10px; }
+.composer svg { width: 20px; height: 20px; margin-right: 6px; fill: none; stroke: currentColor; stroke-width: 2; stroke-linejoin: round; }
+.entry:has(> .composer) > header { padding-right: 36px; }
+.entry > .composer > summary { position: absolute; top: 5px; right: -12px; justify-content: center; width: 44px; font-size: 0; }
+.entry > .composer svg { margin: 0; }
+.entry > .composer label { margin-top: 12px; }
 .thread { margin: 0; padding: 0; list-style: none; }
 .comment { margin-top: 10px; padding: 10px 12px; border-radius: 10px; background: var(--raised); }
 .comment.reply { margin-left: 20px; background: color-mix(in srgb, var(--accent) 10%, var(--surface)); }
