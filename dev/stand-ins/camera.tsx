@@ -1,0 +1,38 @@
+import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react'
+import type { Camera, ViewfinderProps } from '@/platform/types'
+import { drawRoom } from '../drawings/room'
+import { createPermissionGate, device, subscribeToDevice } from './device'
+
+let captureCount = 0
+
+function getNextImage(): string {
+  const { cameraImages } = device
+  return (
+    cameraImages[captureCount % cameraImages.length] ??
+    `data:image/svg+xml,${encodeURIComponent(drawRoom(captureCount))}`
+  )
+}
+
+function Viewfinder({ ref, isTorchOn, onReady, onBarcode }: ViewfinderProps): ReactElement {
+  const [image, setImage] = useState(getNextImage)
+  useEffect(() => onBarcode && subscribeToDevice('barcode', onBarcode), [onBarcode])
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      const uri = getNextImage()
+      captureCount++
+      setImage(getNextImage())
+      return uri
+    },
+  }))
+  const filter = isTorchOn ? 'brightness(1.3)' : undefined
+  return (
+    <img
+      alt=""
+      src={image}
+      onLoad={onReady}
+      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover', filter }}
+    />
+  )
+}
+
+export const camera: Camera = { ...createPermissionGate('cameraPermission'), Viewfinder }

@@ -1,0 +1,29 @@
+import { test as baseTest, expect } from '@playwright/test'
+import { createPhone } from './phone'
+
+export { expect }
+
+export const test = baseTest.extend({
+  /** `openPhone(user, path)` opens a new device, signed in when `user` is given. */
+  openPhone: async ({ browser }, provide) => {
+    const contexts = []
+    const crashes = []
+    await provide(async (user, path = '/', contextOptions = {}) => {
+      const localStorage = user
+        ? [{ name: 'secure.session', value: JSON.stringify(user.session) }]
+        : []
+      const origins = [{ origin: process.env.E2E_PREVIEW_URL, localStorage }]
+      const context = await browser.newContext({
+        storageState: { cookies: [], origins },
+        ...contextOptions,
+      })
+      contexts.push(context)
+      const phone = createPhone(await context.newPage())
+      phone.page.on('pageerror', (error) => crashes.push(error.stack ?? error.message))
+      await phone.open(path)
+      return phone
+    })
+    await Promise.all(contexts.map((context) => context.close()))
+    expect(crashes).toEqual([])
+  },
+})

@@ -1,0 +1,96 @@
+const { defineConfig } = require('eslint/config')
+const expo = require('eslint-config-expo/flat')
+
+const OUTSIDE_APP = {
+  regex: '(^|/)(dev|server)/',
+  message: 'The app imports neither dev/ nor server/.',
+}
+const FEATURE_INTERNALS = {
+  regex: '^@/features/[^/]+/',
+  message: 'Import a feature through its index.ts.',
+}
+const BARRELS = ['lucide-react-native', 'date-fns'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import by its own path.',
+}))
+
+/** Imports point one way: each layer lists the layers above it, which it must not import. */
+const FORBIDDEN_LAYERS = {
+  features: 'app|shell',
+  components: 'app|shell|features|session|sync|database',
+  session: 'app|shell|features|components',
+  sync: 'app|shell|features|components|session',
+  '{database,api,platform,theme,i18n}': 'app|shell|features|components|session|sync',
+  lib: '(?!lib)\\w+',
+}
+
+function restrictImports(...patterns) {
+  return {
+    'no-restricted-imports': [
+      'error',
+      { paths: BARRELS, patterns: [OUTSIDE_APP, FEATURE_INTERNALS, ...patterns] },
+    ],
+  }
+}
+
+module.exports = defineConfig(
+  {
+    ignores: [
+      'server',
+      '**/dist',
+      '**/.expo',
+      'ios',
+      'android',
+      'test-results',
+      '**/*.generated.ts',
+    ],
+  },
+  expo,
+  {
+    rules: {
+      'max-lines': ['error', 300],
+      // tsc checks these, in a fraction of the time.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['{src,domain,dev}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  { files: ['src/**'], ignores: ['**/*.test.*'], rules: restrictImports() },
+  Object.entries(FORBIDDEN_LAYERS).map(([layer, forbidden]) => ({
+    files: [`src/${layer}/**`],
+    ignores: ['**/*.test.*'],
+    rules: restrictImports({
+      regex: `^@/(${forbidden})(/|$)`,
+      message: 'Imports point down the layers.',
+    }),
+  })),
+  {
+    files: ['src/**'],
+    ignores: ['src/theme/palette.ts', '**/*.test.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+          message: 'Use a colour from the theme.',
+        },
+        {
+          selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
+          message: 'Inject a stand-in from dev/.',
+        },
+      ],
+    },
+  },
+)

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react'
+import { ScrollView, View } from 'react-native'
+import { useTheme } from '@/theme'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+interface TabStripProps {
+  labels: string[]
+  index: number
+  onIndexChange: (index: number) => void
+}
+
+export function TabStrip({ labels, index, onIndexChange }: TabStripProps): ReactElement {
+  const { tw } = useTheme()
+  return (
+    <View style={tw`mx-4 border-b border-outline`}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={tw`grow justify-between`}
+      >
+        {labels.map((label, labelIndex) => {
+          const isSelected = labelIndex === index
+          return (
+            <Touchable
+              key={label}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onIndexChange(labelIndex)}
+              style={tw.style(
+                'min-h-11 justify-center border-b-2 px-1.5',
+                isSelected ? 'border-accent' : 'border-transparent',
+              )}
+            >
+              <Text variant="tab" color={isSelected ? 'accent' : 'secondary'}>
+                {label}
+              </Text>
+            </Touchable>
+          )
+        })}
+      </ScrollView>
+    </View>
+  )
+}

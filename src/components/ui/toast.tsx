@@ -1,0 +1,55 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import type { ReactElement } from 'react'
+import { AccessibilityInfo, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Toast, { type ToastConfig } from 'react-native-toast-message'
+import { useTheme } from '@/theme'
+import { Icon } from './Icon'
+import { Text } from './Text'
+
+function ToastCard({
+  message,
+  tone,
+}: {
+  message?: string
+  tone: 'success' | 'danger'
+}): ReactElement | null {
+  const { tw } = useTheme()
+  if (!message) return null
+  return (
+    <View
+      role="alert"
+      style={tw`mx-4 flex-row items-center gap-3 rounded-card border border-${tone} bg-surface px-4 py-3`}
+    >
+      <Icon icon={tone === 'success' ? CircleCheck : CircleAlert} color={tone} />
+      <Text variant="label" style={tw`shrink`}>
+        {message}
+      </Text>
+    </View>
+  )
+}
+
+const toastConfig: ToastConfig = {
+  success: ({ text1, isVisible }) => (
+    <ToastCard message={isVisible ? text1 : undefined} tone="success" />
+  ),
+  error: ({ text1, isVisible }) => (
+    <ToastCard message={isVisible ? text1 : undefined} tone="danger" />
+  ),
+}
+
+export function ToastHost(): ReactElement {
+  // Below the header, so that a toast never covers its buttons.
+  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + 60} />
+}
+
+export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
+  Toast.show({
+    type,
+    text1: message,
+    visibilityTime: type === 'error' ? 6000 : 2500,
+    onPress: () => Toast.hide(),
+  })
+  AccessibilityInfo.announceForAccessibility(message)
+}

@@ -1,0 +1,15 @@
+import { foldText } from '@domain/text'
+
+/** The value of a `search_text` column. */
+export function toSearchText(...values: (string | null | undefined)[]): string {
+  return foldText(values.filter(Boolean).join('\n'))
+}
+
+/** A condition that holds when `column` contains every word of `query`. `instr` has no wildcards. */
+export function buildSearchCondition(
+  column: string,
+  query: string,
+): { sql: string; parameters: string[] } {
+  const words = foldText(query).split(/\s+/).filter(Boolean)
+  return { sql: words.map(() => `instr(${column}, ?) > 0`).join(' and ') || '1', parameters: words }
+}

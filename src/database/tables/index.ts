@@ -1,0 +1,2 @@
+// Each export is one synced table, under the name that the server's pull gives it.
+export * from './properties'

@@ -1,0 +1,44 @@
+import { router } from 'expo-router'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Banner } from '@/components/ui'
+import { useTheme } from '@/theme'
+
+interface SyncBannerProps {
+  isOffline: boolean
+  problemCount: number
+  photoCount: number
+}
+
+export function SyncBanner({
+  isOffline,
+  problemCount,
+  photoCount,
+}: SyncBannerProps): ReactElement | null {
+  const { t } = useTranslation()
+  const { tw } = useTheme()
+  if (!isOffline && problemCount === 0) return null
+
+  const openSync = (): void => router.push('/sync')
+  const offlineMessage =
+    photoCount > 0
+      ? t('sync.banner.offlinePhotos', { count: photoCount })
+      : t('sync.banner.offline')
+  return (
+    <View style={tw`px-4 pb-2`}>
+      {problemCount > 0 ? (
+        <Banner
+          tone="danger"
+          icon={CircleAlert}
+          message={t('sync.banner.problems', { count: problemCount })}
+          onPress={openSync}
+        />
+      ) : (
+        <Banner icon={CloudOff} message={offlineMessage} onPress={openSync} />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,3 @@
+export { SyncBannerProvider } from './SyncBannerProvider'
+export { SyncScreen } from './SyncScreen'
+export { useSyncRefreshControl } from './useSyncRefreshControl'

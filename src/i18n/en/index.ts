@@ -1,0 +1,5 @@
+export { common } from './common'
+export { errors } from './errors'
+export { media } from './media'
+export { properties } from './properties'
+export { sync } from './sync'

@@ -1,0 +1,50 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+import { lightFormat } from 'date-fns/lightFormat'
+import { parseISO } from 'date-fns/parseISO'
+
+// A calendar date is a `YYYY-MM-DD` string. It is formatted in UTC, so no time zone can shift it.
+const dateFormats = {
+  short: new Intl.DateTimeFormat(undefined, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    timeZone: 'UTC',
+  }),
+  long: new Intl.DateTimeFormat(undefined, {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    timeZone: 'UTC',
+  }),
+  monthAndYear: new Intl.DateTimeFormat(undefined, {
+    month: 'short',
+    year: 'numeric',
+    timeZone: 'UTC',
+  }),
+  month: new Intl.DateTimeFormat(undefined, { month: 'short', timeZone: 'UTC' }),
+}
+
+/** The calendar date of `instant` in the device's time zone. */
+export function toCalendarDate(instant: Date | string): string {
+  return lightFormat(new Date(instant), 'yyyy-MM-dd')
+}
+
+export function getToday(): string {
+  return toCalendarDate(new Date())
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate))
+}
+
+export function formatDate(date: string, style: keyof typeof dateFormats = 'short'): string {
+  return dateFormats[style].format(new Date(`${date}T00:00:00Z`))
+}
+
+export function formatTime(instant: string): string {
+  return new Date(instant).toLocaleTimeString(undefined, { hour: '2-digit', minute: '2-digit' })
+}
+
+export function formatDateTime(instant: string): string {
+  return `${formatDate(toCalendarDate(instant))}, ${formatTime(instant)}`
+}

@@ -1,0 +1,22 @@
+import { Stack } from 'expo-router'
+import type { ReactElement } from 'react'
+import { OverlayHost } from '@/components/ui'
+import { SyncBannerProvider } from '@/features/sync-status'
+import { useSessionState } from '@/session'
+import { AccountProvider } from './AccountProvider'
+import { useStackOptions } from './useStackOptions'
+
+export function SignedInLayout(): ReactElement | null {
+  const account = useSessionState((state) => state.account)
+  const stackOptions = useStackOptions()
+  if (!account) return null
+  return (
+    <AccountProvider account={account}>
+      <OverlayHost>
+        <SyncBannerProvider>
+          <Stack screenOptions={stackOptions} />
+        </SyncBannerProvider>
+      </OverlayHost>
+    </AccountProvider>
+  )
+}

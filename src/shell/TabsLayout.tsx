@@ -1,0 +1,19 @@
+import { Tabs } from 'expo-router/js-tabs'
+import type { ReactElement } from 'react'
+import { TabBar } from './TabBar'
+
+export function TabsLayout(): ReactElement {
+  const badgeCounts = {
+    alerts: 0,
+
+    inbox: 0,
+  }
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) => (
+        <TabBar activeRouteName={state.routes[state.index]?.name} badgeCounts={badgeCounts} />
+      )}
+    />
+  )
+}

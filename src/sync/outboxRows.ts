@@ -1,0 +1,65 @@
+import { createPlaceholders, MAX_SQL_PARAMETERS, type DatabaseReader } from '@/database/reader'
+import type { WriteBatch } from '@/database/writeBatch'
+import { splitIntoChunks } from '@/lib/arrays'
+import type { SqlValue } from '@/platform/types'
+import type { QueuedWrite, WriteSummary } from './writes'
+
+type JsonColumn = 'dependencies' | 'body' | 'changes'
+type Encoded<Row> = Omit<Row, JsonColumn> & Record<JsonColumn & keyof Row, string>
+
+/** Omits the bodies and changes, which can be large. In queue order. */
+export async function listUnsentSummaries(database: DatabaseReader): Promise<WriteSummary[]> {
+  const rows = await database.query<Encoded<WriteSummary>>(
+    `select id, status, method, path, attempt_count, dependencies
+     from outbox where status <> 'sent' order by sequence`,
+  )
+  return rows.map((row) => ({ ...row, dependencies: JSON.parse(row.dependencies) }))
+}
+
+export async function listWrites(
+  database: DatabaseReader,
+  condition = '1',
+  parameters: SqlValue[] = [],
+): Promise<QueuedWrite[]> {
+  const rows = await database.query<Encoded<QueuedWrite>>(
+    `select id, sequence, status, description, method, path, body, changes, dependencies,
+       edit_time, attempt_count, server_error_count, error_code
+     from outbox where ${condition} order by sequence`,
+    parameters,
+  )
+  return rows.map((row) => ({
+    ...row,
+    body: JSON.parse(row.body),
+    changes: JSON.parse(row.changes),
+    dependencies: JSON.parse(row.dependencies),
+  }))
+}
+
+/** `ids` must be in queue order for the result to be. */
+export async function listWritesByIds(
+  database: DatabaseReader,
+  ids: string[],
+): Promise<QueuedWrite[]> {
+  const chunks = await Promise.all(
+    splitIntoChunks(ids, MAX_SQL_PARAMETERS).map((chunk) =>
+      listWrites(database, `id in (${createPlaceholders(chunk)})`, chunk),
+    ),
+  )
+  return chunks.flat()
+}
+
+export function getLastSequence(database: DatabaseReader): Promise<number> {
+  return database.queryNumber('select max(sequence) from outbox')
+}
+
+export function putWrites(batch: WriteBatch, writes: QueuedWrite[]): void {
+  batch.putRows(
+    'outbox',
+    writes.map((write) => ({
+      ...write,
+      body: JSON.stringify(write.body),
+      changes: JSON.stringify(write.changes),
+      dependencies: JSON.stringify(write.dependencies),
+    })),
+  )
+}
