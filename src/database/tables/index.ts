@@ -1,2 +1,3 @@
 // Each export is one synced table, under the name that the server's pull gives it.
 export * from './properties'
+export * from './services'
