@@ -12,7 +12,12 @@ const { sender_id, to_email, recipient_id, ...recipientColumns } = getTableColum
 
 function selectOffers(database: Queryable, condition: SQL, limit: number): Promise<Offer[]> {
   return database
-    .select({ ...recipientColumns, sender_name: users.display_name, sender_email: users.email })
+    .select({
+      ...recipientColumns,
+      recipient_id: sql<string>`${recipient_id}`,
+      sender_name: users.display_name,
+      sender_email: users.email,
+    })
     .from(offers)
     .innerJoin(users, eq(users.id, sender_id))
     .where(condition)

@@ -45,6 +45,7 @@ export const Offer = defineComponent(
     id: Id,
     kind: defineEnum(OFFER_KINDS),
     status: defineEnum(OFFER_STATUSES),
+    recipient_id: Id,
     sender_name: Type.String(),
     sender_email: Type.String(),
     message: allowNull(Type.String()),
