@@ -1,52 +1,59 @@
 import { foldText } from '@domain/text'
 import type { Schemas } from '@/api/types'
-import { toSearchText } from '../search'
-import { defineTable, textColumn } from '../tableDefinition'
+import { defineTable, numberColumn, textColumn } from '../tableDefinition'
+
+interface DraftRow {
+  property_id: string
+  inspection_id: string
+  position: number
+}
+
+function getPropertyId(record: { property_id: string }): string {
+  return record.property_id
+}
+
+const draftRowColumns = {
+  inspection_id: textColumn<DraftRow>((row) => row.inspection_id),
+  position: numberColumn<DraftRow>((row) => row.position),
+}
 
 export const inspections = defineTable<Schemas['Inspection']>({
-  getScopeId: (inspection) => inspection.property_id,
+  getScopeId: getPropertyId,
   columns: {
     status: textColumn((inspection) => inspection.status),
     date: textColumn((inspection) => inspection.date),
-    search_text: textColumn((inspection) => toSearchText(inspection.title)),
-    baseline_id: textColumn((inspection) => inspection.baseline_id),
     supersedes_id: textColumn((inspection) => inspection.supersedes_id),
+    created_time: textColumn((inspection) => inspection.created_at),
   },
-  indexes: [['scope_id', 'date'], ['status'], ['supersedes_id']],
+  indexes: [['status', 'date'], ['supersedes_id']],
 })
 
 export const inspection_rooms = defineTable<Schemas['InspectionRoom']>({
-  getScopeId: (room) => room.property_id,
-  columns: { inspection_id: textColumn((room) => room.inspection_id) },
-  indexes: [['inspection_id']],
+  getScopeId: getPropertyId,
+  columns: draftRowColumns,
+  indexes: [['inspection_id', 'position']],
 })
 
 export const inspection_entries = defineTable<Schemas['InspectionEntry']>({
-  getScopeId: (entry) => entry.property_id,
-  columns: {
-    inspection_id: textColumn((entry) => entry.inspection_id),
-    room_id: textColumn((entry) => entry.room_id),
-  },
-  indexes: [['inspection_id'], ['room_id']],
+  getScopeId: getPropertyId,
+  columns: { ...draftRowColumns, room_id: textColumn((entry) => entry.room_id) },
+  indexes: [['inspection_id'], ['room_id', 'position']],
 })
 
 export const inspection_checks = defineTable<Schemas['InspectionCheck']>({
-  getScopeId: (check) => check.property_id,
-  columns: { inspection_id: textColumn((check) => check.inspection_id) },
-  indexes: [['inspection_id']],
+  getScopeId: getPropertyId,
+  columns: draftRowColumns,
+  indexes: [['inspection_id', 'position']],
 })
 
 export const inspection_photos = defineTable<Schemas['InspectionPhoto']>({
-  getScopeId: (photo) => photo.property_id,
-  columns: {
-    inspection_id: textColumn((photo) => photo.inspection_id),
-    parent_id: textColumn((photo) => photo.parent_id),
-  },
-  indexes: [['inspection_id'], ['parent_id']],
+  getScopeId: getPropertyId,
+  columns: { ...draftRowColumns, parent_id: textColumn((photo) => photo.parent_id) },
+  indexes: [['inspection_id'], ['parent_id', 'position']],
 })
 
 export const inspection_snapshots = defineTable<Schemas['InspectionSnapshot']>({
-  getScopeId: (snapshot) => snapshot.property_id,
+  getScopeId: getPropertyId,
   columns: { inspection_id: textColumn((snapshot) => snapshot.inspection_id) },
   indexes: [['inspection_id']],
 })
