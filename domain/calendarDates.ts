@@ -1,7 +1,7 @@
 // A calendar date is a `YYYY-MM-DD` string. Arithmetic uses UTC, which has no daylight saving, so no
 // result depends on the time zone of the phone or the server.
 
-const DAY_MS = 24 * 60 * 60 * 1000
+export const DAY_MS = 24 * 60 * 60 * 1000
 
 export function formatUtcDate(date: Date): string {
   return date.toISOString().slice(0, 10)

@@ -1,3 +1,5 @@
+import { DAY_MS } from './calendarDates'
+
 import { ROLES, type Role } from './properties'
 
 /** An offer is an invite or a handover: something that its recipient accepts or declines. */
@@ -17,8 +19,6 @@ export type AssignableRole = (typeof ASSIGNABLE_ROLES)[number]
 export const OFFER_LIFETIME_DAYS = 14
 export const MAX_MESSAGE_LENGTH = 1000
 export const MAX_SELECTION_SIZE = 10_000
-
-const DAY_MS = 24 * 60 * 60 * 1000
 
 export function getOfferExpiry(sentAt: string): string {
   return new Date(Date.parse(sentAt) + OFFER_LIFETIME_DAYS * DAY_MS).toISOString()

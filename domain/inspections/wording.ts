@@ -27,6 +27,16 @@ export const STATE_LABELS: Record<EntryState, string> = {
   not_inspected: 'Not inspected',
 }
 
+/** The palette colour of each state. */
+export const STATE_TONES = {
+  good: 'success',
+  fair: 'accent',
+  poor: 'warning',
+  damaged: 'danger',
+  missing: 'danger',
+  not_inspected: 'secondary',
+} as const satisfies Record<EntryState, string>
+
 export const STATE_DEFINITIONS: Record<EntryState, string> = {
   good: 'Sound and working, with no more than slight signs of use.',
   fair: 'Working, with marks or wear that fit its age.',

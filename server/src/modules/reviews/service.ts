@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { addHours } from 'date-fns/addHours'
-import { DEFAULT_REVIEW_DAYS, MAX_LINKS_PER_REPORT } from '@domain/reviews'
+import { DEFAULT_REVIEW_DAYS, getReviewExpiry, MAX_LINKS_PER_REPORT } from '@domain/reviews'
 import { normaliseEmail } from '@domain/text'
 import type { Configuration } from '@/configuration'
 import type { Queryable } from '@/database/connection'
@@ -75,7 +74,7 @@ export async function createLink(
     token: createToken(),
     recipient_email: fields.recipient_email && normaliseEmail(fields.recipient_email),
     sent_by: user.id,
-    expires_at: addHours(now, day_count * 24).toISOString(),
+    expires_at: getReviewExpiry(now, day_count),
     created_at: now,
     updated_at: now,
   })

@@ -17,7 +17,7 @@ import type { ReviewView } from './view'
 const TEST_RESULT_TONES = {
   working: 'success',
   not_working: 'danger',
-  not_tested: 'neutral',
+  not_tested: 'secondary',
 } as const
 
 function renderReading(value: string | null, { unit }: Check): SafeHtml | null {
@@ -25,7 +25,7 @@ function renderReading(value: string | null, { unit }: Check): SafeHtml | null {
 }
 
 function renderStatus({ check, unreturnedCount }: OutlineCheck): SafeHtml | false {
-  if (check.kind === 'meter') return check.reading === null && renderChip('Not read', 'neutral')
+  if (check.kind === 'meter') return check.reading === null && renderChip('Not read', 'secondary')
   if (check.kind === 'alarm') {
     const result = check.test_result ?? 'not_tested'
     return renderChip(TEST_RESULT_LABELS[result], TEST_RESULT_TONES[result])

@@ -24,8 +24,8 @@ function renderTitle({ number, entry }: OutlineEntry): SafeHtml {
 }
 
 function renderDetailChips({ cleanliness, quantity }: Entry): SafeHtml {
-  const tone = cleanliness === 'needs_cleaning' || cleanliness === 'dirty' ? 'warning' : 'neutral'
-  return html`${cleanliness && renderChip(CLEANLINESS_LABELS[cleanliness], tone)}${quantity !== null && renderChip(`Quantity ${quantity}`, 'neutral')}`
+  const tone = cleanliness === 'needs_cleaning' || cleanliness === 'dirty' ? 'warning' : 'secondary'
+  return html`${cleanliness && renderChip(CLEANLINESS_LABELS[cleanliness], tone)}${quantity !== null && renderChip(`Quantity ${quantity}`, 'secondary')}`
 }
 
 function renderSide(view: ReviewView, label: string, entry: Entry, photos: Photo[]): SafeHtml {

@@ -2,21 +2,12 @@ import { html, type SafeHtml } from '@domain/html'
 import { computePhotoGeometry } from '@domain/inspections/photoGeometry'
 import type { EntryState } from '@domain/inspections/summary'
 import type { Charge, Photo } from '@domain/inspections/types'
-import { LIABILITY_LABELS, STATE_LABELS } from '@domain/inspections/wording'
+import { LIABILITY_LABELS, STATE_LABELS, STATE_TONES } from '@domain/inspections/wording'
 import { formatInstant, formatMoney, formatPhotoTime } from './format'
 import type { ReviewView } from './view'
 
-export type Tone = 'success' | 'accent' | 'warning' | 'danger' | 'neutral'
+export type Tone = 'success' | 'accent' | 'warning' | 'danger' | 'secondary'
 export type Fact = [label: string, value: SafeHtml | string | number | null | false]
-
-export const STATE_TONES: Record<EntryState, Tone> = {
-  good: 'success',
-  fair: 'accent',
-  poor: 'warning',
-  damaged: 'danger',
-  missing: 'danger',
-  not_inspected: 'neutral',
-}
 
 export function renderChip(label: string, tone: Tone): SafeHtml {
   return html`<span class="chip ${tone}">${label}</span>`
@@ -27,7 +18,7 @@ export function renderStateChip(state: EntryState): SafeHtml {
 }
 
 export function renderChargeChips(view: ReviewView, { liability, cost }: Charge): SafeHtml {
-  return html`${liability && renderChip(LIABILITY_LABELS[liability], 'accent')}${cost && html`<span class="chip neutral figure">${formatMoney(cost, view.snapshot.currency)}</span>`}`
+  return html`${liability && renderChip(LIABILITY_LABELS[liability], 'accent')}${cost && html`<span class="chip secondary figure">${formatMoney(cost, view.snapshot.currency)}</span>`}`
 }
 
 /** The page's script rewrites it in the reader's time zone. */

@@ -56,7 +56,7 @@ export function renderPhotoPage(view: ReviewView, photoId: string): PageContent 
     body: html`<a class="action" href="${reportPath}#row-${rowId}">‹ Back to the report</a>
       <header class="row">
         <h1><bdi>${title}</bdi></h1>
-        ${index < earlierCount && renderChip(view.baselineLabel, 'neutral')}
+        ${index < earlierCount && renderChip(view.baselineLabel, 'secondary')}
         <span class="secondary count">${index + 1} of ${photos.length}</span>
       </header>
       <div class="full">${renderImage(photo, fileUrl, photo.caption ?? title)}</div>

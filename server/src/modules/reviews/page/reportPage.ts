@@ -6,6 +6,7 @@ import {
   PARTY_ROLE_LABELS,
   STATE_DEFINITIONS,
   STATE_LABELS,
+  STATE_TONES,
 } from '@domain/inspections/wording'
 import type { PageContent } from '@/http/page'
 import { renderChecks } from './checks'
@@ -18,7 +19,6 @@ import {
   renderSection,
   renderStateChip,
   renderTime,
-  STATE_TONES,
   type Fact,
   type Tone,
 } from './parts'
@@ -67,7 +67,7 @@ function renderIntroduction({ link, isOpen, isSuperseded }: ReviewView): SafeHtm
   <div class="card">
     <header class="row">
       <h2>For <bdi>${link.recipient_name}</bdi></h2>
-      ${link.acknowledged_at ? renderChip('Acknowledged', 'success') : !isOpen && renderChip('Read-only', 'neutral')}
+      ${link.acknowledged_at ? renderChip('Acknowledged', 'success') : !isOpen && renderChip('Read-only', 'secondary')}
     </header>
     ${link.message && html`<blockquote class="comment">${renderNote(link.message)}</blockquote>`}
     <p>${isOpen ? html`You can comment on anything in this report until <b>${deadline}</b>.` : html`The review ended on ${deadline}. You can still read the report and its comments.`}</p>
@@ -136,7 +136,7 @@ export function renderReportPage(view: ReviewView): PageContent {
     styles: buildStyles(assetsPath),
     body: html`${renderHeader(view, summary)}
       ${renderIntroduction(view)}
-      ${!pdf && html`<p class="notice neutral">The PDF has not arrived from the inspector’s phone yet. The whole report is on this page.</p>`}
+      ${!pdf && html`<p class="notice secondary">The PDF has not arrived from the inspector’s phone yet. The whole report is on this page.</p>`}
       ${renderNavigation(view)}
       ${renderSummary(view, summary)}
       ${outline.isComparison && renderChanges(view)}

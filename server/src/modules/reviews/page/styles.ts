@@ -27,12 +27,12 @@ p.card { margin-top: 0; }
 .accent { --tone: var(--accent); }
 .warning { --tone: var(--warning); }
 .danger { --tone: var(--danger); }
-.neutral { --tone: var(--secondary); }
+:is(.chip, .notice).secondary { --tone: var(--secondary); }
 .chip, .notice { background: color-mix(in srgb, var(--tone) 12%, var(--surface)); color: var(--tone); font-weight: 600; }
 .chip { display: inline-block; padding: 3px 10px; border-radius: 13px; font-size: 13px; }
 .chips { display: flex; flex-wrap: wrap; gap: 6px; margin-top: 8px; }
 .chips:empty { display: none; }
-.notice { margin: 0 0 12px; padding: 10px 14px; border-radius: 10px; font-size: 14px; }
+p.notice { margin: 0 0 12px; padding: 10px 14px; border-radius: 10px; font-size: 14px; }
 
 .hero { border-color: color-mix(in srgb, var(--accent) 45%, transparent); box-shadow: 0 0 20px color-mix(in srgb, var(--accent) 16%, transparent); }
 .hero .row { align-items: flex-start; }

@@ -1,0 +1,6 @@
+export { EntryComments } from './EntryComments'
+export { loadReviewAddendum, type AddendumReview, type CommentThread } from './queries'
+export { ReplyScreen } from './ReplyScreen'
+export { ReviewScreen } from './ReviewScreen'
+export { ReviewSummaryRow } from './ReviewSummaryRow'
+export { SendReviewScreen } from './SendReviewScreen'
