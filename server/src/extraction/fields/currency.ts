@@ -17,7 +17,7 @@ const CURRENCY_SIGNS: [currency: string, weight: number, pattern: RegExp][] = [
   ['USD', 1.5, /\$ ?\d/],
   ['USD', 2, new RegExp(`[a-z][,. ]+(${US_STATES})[,. ]*\\d{5}([- ]\\d{4})?$`, 'im')],
   ['USD', 2, /(?<![\d-])\(?[2-9]\d\d[)\-. ]+\d{3}[-. ]\d{4}(?![\d-])/],
-  ['USD', 1, /sales ?tax|\bserver\b.*\n?.*\b(check|guests?)\b/i],
+  ['USD', 1, /sales ?tax|^tax( 1)?\W+\d+\.\d\d$|gratuity/im],
   ['CAD', 5, /\b[A-Z]\d[A-Z] \d[A-Z]\d\b|\b(HST|QST|TPS|TVQ)\b/],
   ['AUD', 5, /\bABN\b|\.com\.au\b|\bPty\b/i],
   ['NZD', 5, /\.co\.nz\b|New Zealand/i],

@@ -39,7 +39,7 @@ const MONTH = `(?<month>${[...MONTH_NUMBERS.keys()].sort((a, b) => b.length - a.
 const DAY = '(?<day>\\d\\d?)(?:st|nd|rd|th|er)?'
 /** A time may follow the year without a space. */
 const YEAR =
-  '(?<year>(?:19|20)\\d\\d(?!\\d)|20\\d\\d(?=\\d\\d?:\\d\\d)|\\d\\d(?![\\d:]|[.,]\\d\\d\\b(?!:))|\\d\\d(?=\\d\\d:\\d\\d))'
+  '(?<year>(?:19|20)\\d\\d(?!\\d|:\\d\\d(?![\\d:]))|20\\d\\d(?=\\d\\d?:\\d\\d)|\\d\\d(?![\\d:]|[.,]\\d\\d\\b(?!:))|\\d\\d(?=\\d\\d?:\\d\\d))'
 const START = '(?<!\\d|\\d[/.-])'
 
 const FIXED_ORDER_PATTERNS = [
@@ -58,6 +58,7 @@ const NUMERIC_PATTERN = new RegExp(
 const DAMAGED_PATTERNS = [
   `${START}(?<day>\\d\\d)[-/.,:17 ]{1,2}(?<month>\\d\\d)[-/.,:17 ]{0,2}(?<year>20\\d\\d)(?!\\d(?!\\d?:))`,
   `${START}(?<day>\\d\\d)[-/.,](?<month>\\d\\d)[-/.,: ](?<year>\\d\\d)(?= +\\d\\d?:\\d\\d)`,
+  `(?<![\\da-z#])(?<year>20\\d\\d)(?<month>\\d\\d)(?<day>\\d\\d)(?= +\\d\\d?:\\d\\d)`,
   `(?<=dat(?:e|um)\\W*)(?<day>\\d\\d)\\W?(?<month>\\d\\d)\\W?${YEAR}`,
 ].map((source) => new RegExp(source, 'g'))
 
@@ -90,10 +91,13 @@ function matchMentions(text: string, patterns: RegExp[]): DateMention[] {
     .filter(({ dayFirst, monthFirst }) => dayFirst ?? monthFirst)
 }
 
-export function findDateMentions(rowText: string): DateMention[] {
-  const text = foldText(rowText)
+/** Undoes the usual OCR errors: letters for digits, and spaces dropped or inserted. */
+function repairDateText(rowText: string): string {
+  return foldText(rowText)
     .replace(/(?<=[\d/])o(?=[\d/])|(?<![a-z])o(?=\d[-/.])/g, '0')
     .replace(/(?<=[\d/])[li](?=[\d/])/g, '1')
+    .replace(/(\d:\d\d)(?=\d\d?[/-]\d\d?[/-])/g, '$1 ')
+    .replace(/(?<=\d[-/ ]?)[hn](?=a[ry][-/ ]?\d)/g, 'm')
     .replace(/0ct/g, 'oct')
     .replace(/n0v/g, 'nov')
     .replace(/ju[1i](?![a-z])/g, 'jul')
@@ -101,6 +105,10 @@ export function findDateMentions(rowText: string): DateMention[] {
       /(?<=[/.-]\d) (?=\d[/.-])|(?<=\/2) (?=0\d\d)|(?<=\/20) (?=\d\d(?![\d:]))|(?<=\/20\d) (?=\d\b)/g,
       '',
     )
+}
+
+export function findDateMentions(rowText: string): DateMention[] {
+  const text = repairDateText(rowText)
   const mentions = matchMentions(text, [...FIXED_ORDER_PATTERNS, NUMERIC_PATTERN])
   return mentions.length > 0 ? mentions : matchMentions(text, DAMAGED_PATTERNS)
 }

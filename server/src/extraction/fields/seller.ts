@@ -13,6 +13,7 @@ import {
   findLegalForm,
   isIntroduced,
   hasTradeWord,
+  isTradeWord,
   isAddress,
   isBoilerplate,
   isContactDetail,
@@ -58,11 +59,10 @@ function isContinuation(text: string, previousText: string): boolean {
     .slice(0, legalForm?.index)
     .replace(/\(.*\)/, '')
     .trim()
-  const isTradeWord = /^\p{L}+$/u.test(ownWords) && hasTradeWord(ownWords)
   return (
     text.startsWith('&') ||
     previousText.endsWith('&') ||
-    isTradeWord ||
+    isTradeWord(ownWords) ||
     (!!legalForm && ownWords.length < 3)
   )
 }

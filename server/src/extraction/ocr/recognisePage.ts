@@ -6,6 +6,8 @@ import type { OcrEngine, Quadrilateral } from './engine'
 
 const MAX_PAGE_EDGE = 2400
 const ORIENTATION_SAMPLE_SIZE = 3
+/** No word is read this surely upside down. */
+const CERTAIN_CONFIDENCE = 0.9
 /** Text that covers less of the page than this is detected again from a crop, at a larger scale. */
 const MIN_TEXT_COVERAGE = 0.3
 const CROP_MARGIN_LINES = 3
@@ -53,8 +55,9 @@ async function isUpsideDown(engine: OcrEngine, { image, lines }: DetectedPage): 
   let uprightLead = 0
   for (const line of sortedLines.slice(sampleStart, sampleStart + ORIENTATION_SAMPLE_SIZE)) {
     const crop = image.cropRotated(line)
-    uprightLead += (await engine.recogniseLine(crop)).legibility
-    uprightLead -= (await engine.recogniseLine(crop.rotate180())).legibility
+    const { text, confidence, legibility } = await engine.recogniseLine(crop)
+    if (confidence > CERTAIN_CONFIDENCE && /[a-z]{5}/i.test(text)) return false
+    uprightLead += legibility - (await engine.recogniseLine(crop.rotate180())).legibility
   }
   return uprightLead < 0
 }
