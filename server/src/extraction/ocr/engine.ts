@@ -8,6 +8,7 @@ import {
   type OrtInferenceSession,
   type OrtModule,
 } from 'paddleocr'
+import { findBest } from '../statistics'
 import { decodeCtc, type DecodedText } from './ctc'
 
 export type Quadrilateral = NonNullable<Box['points']>
@@ -32,6 +33,18 @@ const SESSION_OPTIONS: onnx.InferenceSession.SessionOptions = {
   // Every input has a different shape, so an arena would only grow.
   enableCpuMemArena: false,
   enableMemPattern: false,
+}
+
+/** The detector starts a slanted box at any corner. Its top edge is the one that points most to the right. */
+function startAtTopLeft([first, second, third, fourth]: Quadrilateral): Quadrilateral {
+  const rotations: Quadrilateral[] = [
+    [first, second, third, fourth],
+    [second, third, fourth, first],
+    [third, fourth, first, second],
+    [fourth, first, second, third],
+  ]
+  const getRightwardness = ([start, end]: Quadrilateral) => Math.cos(Math.atan2(end.y - start.y, end.x - start.x))
+  return findBest(rotations, getRightwardness) ?? [first, second, third, fourth]
 }
 
 export async function loadOcrEngine(): Promise<OcrEngine> {
@@ -60,7 +73,7 @@ export async function loadOcrEngine(): Promise<OcrEngine> {
       )
       const maxSideLength = Math.max(image.width, image.height) * scale
       const boxes = await detector.run(image, { maxSideLength })
-      return boxes.flatMap(({ points }) => (points ? [points] : []))
+      return boxes.flatMap(({ points }) => (points ? [startAtTopLeft(points)] : []))
     },
 
     async recogniseLine(line) {
