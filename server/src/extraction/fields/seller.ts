@@ -108,8 +108,10 @@ function isSimilarName(first: string, second: string): boolean {
 }
 
 /** Whether the text could be a name at all, wherever it is on the page. */
-function isPlausibleName({ name, text }: Candidate): boolean {
-  if (findLegalForm(text)) return true
+function isPlausibleName({ name, text, rowIndex }: Candidate): boolean {
+  // "Mill Road Hardware" and "Total Kitchen Store" are names when they head the receipt.
+  const isHeadline = rowIndex <= 1 && hasTradeWord(name) && !/\d|thank|www/i.test(text)
+  if (isHeadline || findLegalForm(text)) return true
   const isSentence = name.split(' ').length > 8 || name.startsWith('(') || SENTENCE_WORD.test(name)
   const isLabelled = /:\s*\S/.test(text) && !isIntroduced(text)
   return (
@@ -142,7 +144,7 @@ function scoreCandidates(rows: Row[], cells: Cell[]): (Candidate & { score: numb
     ({ text }) => isAddress(text) && !isBoilerplate(text) && !findLegalForm(text),
   )
   const firstName = candidates.find(
-    (candidate) => isLegibleName(candidate) && candidate.name.length > 3,
+    (candidate) => isLegibleName(candidate) && /^[^a-z].{3}/.test(candidate.name),
   )
 
   return candidates.map((candidate) => {
