@@ -46,7 +46,9 @@ export function hasTradeWord(text: string): boolean {
 /** Whether `text` is little more than one trade word, such as "Market". */
 export function isTradeWord(text: string): boolean {
   const letters = compactText(text)
-  return !/\d/.test(letters) && TRADE_WORD.test(letters) && letters.replace(TRADE_WORD, '').length <= 3
+  return (
+    !/\d/.test(letters) && TRADE_WORD.test(letters) && letters.replace(TRADE_WORD, '').length <= 3
+  )
 }
 
 export function isAddress(text: string): boolean {

@@ -43,7 +43,8 @@ function startAtTopLeft([first, second, third, fourth]: Quadrilateral): Quadrila
     [third, fourth, first, second],
     [fourth, first, second, third],
   ]
-  const getRightwardness = ([start, end]: Quadrilateral) => Math.cos(Math.atan2(end.y - start.y, end.x - start.x))
+  const getRightwardness = ([start, end]: Quadrilateral) =>
+    Math.cos(Math.atan2(end.y - start.y, end.x - start.x))
   return findBest(rotations, getRightwardness) ?? [first, second, third, fourth]
 }
 
