@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle, Path } from 'react-native-svg'
 import { useTheme } from '@/theme'
+import { LOGO_PATH } from '@/theme/logo'
 import { Icon } from './Icon'
 
 /** A large line drawing of `icon`, standing on a ground line in front of a disc. */
@@ -42,7 +43,7 @@ export function LogoMark({ size = 48 }: { size?: number }): ReactElement {
     <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">
       <Path
         fill={colors.accent}
-        d="M6 6h36a2 2 0 0 1 2 2v5a2 2 0 0 1-2 2H6a2 2 0 0 1-2-2V8a2 2 0 0 1 2-2zM10 18h8v23a2 2 0 0 1-2 2h-4a2 2 0 0 1-2-2zM30 18h8v23a2 2 0 0 1-2 2h-4a2 2 0 0 1-2-2z"
+        d={LOGO_PATH}
       />
     </Svg>
   )
