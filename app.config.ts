@@ -2,7 +2,8 @@ import type { ExpoConfig } from 'expo/config'
 import { version } from './package.json'
 
 const APPLICATION_ID = 'app.lintel.mobile'
-const CAMERA_PERMISSION = 'Lintel uses the camera to photograph rooms, items and receipts, and to read serial numbers.'
+const CAMERA_PERMISSION =
+  'Lintel uses the camera to photograph rooms, items and receipts, and to read serial numbers.'
 
 const config: ExpoConfig = {
   name: 'Lintel',
@@ -44,11 +45,19 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-camera', { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     [
       'expo-image-picker',
       {
-        photosPermission: 'Lintel adds the photos that you choose to your properties, items and reports.',
+        photosPermission:
+          'Lintel adds the photos that you choose to your properties, items and reports.',
         cameraPermission: CAMERA_PERMISSION,
         microphonePermission: false,
       },

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict'
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-const DEVELOPMENT_SOURCE = /^(\.\.\/|\/)*(dev|e2e|test|server|benchmarks|simulation)\/|node_modules\/(sql\.js|idb-keyval)\/|\.test\.tsx?$/
+const DEVELOPMENT_SOURCE =
+  /^(\.\.\/|\/)*(dev|e2e|test|server|benchmarks|simulation)\/|node_modules\/(sql\.js|idb-keyval)\/|\.test\.tsx?$/
 const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'VIBRATE']
 const EXPECTED_IOS_USAGE_KEYS = ['Camera', 'LocalNetwork', 'PhotoLibrary', 'PhotoLibraryAdd']
 
@@ -11,8 +12,15 @@ function checkBundle(exportDirectory: string, platform: string): void {
   const sources: string[] = readdirSync(directory)
     .filter((name) => name.endsWith('.map'))
     .flatMap((name) => JSON.parse(readFileSync(join(directory, name), 'utf8')).sources)
-  assert(sources.some((source) => source.endsWith('src/platform/native/index.ts')), `The ${platform} source map does not list the native adapters`)
-  assert.deepEqual(sources.filter((source) => DEVELOPMENT_SOURCE.test(source)), [], `The ${platform} bundle contains development code`)
+  assert(
+    sources.some((source) => source.endsWith('src/platform/native/index.ts')),
+    `The ${platform} source map does not list the native adapters`,
+  )
+  assert.deepEqual(
+    sources.filter((source) => DEVELOPMENT_SOURCE.test(source)),
+    [],
+    `The ${platform} bundle contains development code`,
+  )
   console.log(`${platform}: ${sources.length} modules, none from development code`)
 }
 
@@ -21,5 +29,14 @@ function listMatches(path: string, pattern: RegExp): string[] {
 }
 
 for (const platform of ['ios', 'android']) checkBundle(process.argv[2] ?? 'dist', platform)
-assert.deepEqual(listMatches('android/app/src/main/AndroidManifest.xml', /<uses-permission android:name="[\w.]+\.(\w+)"(?![^>]*"remove")/g), EXPECTED_ANDROID_PERMISSIONS)
-assert.deepEqual(listMatches('ios/Lintel/Info.plist', /<key>NS(\w+)UsageDescription</g), EXPECTED_IOS_USAGE_KEYS)
+assert.deepEqual(
+  listMatches(
+    'android/app/src/main/AndroidManifest.xml',
+    /<uses-permission android:name="[\w.]+\.(\w+)"(?![^>]*"remove")/g,
+  ),
+  EXPECTED_ANDROID_PERMISSIONS,
+)
+assert.deepEqual(
+  listMatches('ios/Lintel/Info.plist', /<key>NS(\w+)UsageDescription</g),
+  EXPECTED_IOS_USAGE_KEYS,
+)

@@ -6,7 +6,13 @@ import { PROJECT_DIRECTORY } from './services/paths'
 
 // `padding` is in the mark's own units. Android masks an adaptive icon to its middle 61%.
 const ICONS = [
-  { name: 'icon', size: 1024, padding: 14, color: darkPalette.accent, background: darkPalette.surface },
+  {
+    name: 'icon',
+    size: 1024,
+    padding: 14,
+    color: darkPalette.accent,
+    background: darkPalette.surface,
+  },
   { name: 'adaptive-icon', size: 1024, padding: 26, color: darkPalette.accent },
   { name: 'notification-icon', size: 96, padding: 0, color: darkPalette.white },
   { name: 'splash-light', size: 1024, padding: 12, color: lightPalette.accent },

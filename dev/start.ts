@@ -17,7 +17,9 @@ const PREVIEW_HOST_PORT = 8083
 
 function findLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat()
-  return addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? 'localhost'
+  return (
+    addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? 'localhost'
+  )
 }
 
 function printAddresses(phoneApiUrl: string, mailboxUrl: string): void {
@@ -30,7 +32,9 @@ function printAddresses(phoneApiUrl: string, mailboxUrl: string): void {
     Mailbox          ${mailboxUrl}
 
   Demo logins, all with the password "${DEMO_PASSWORD}":
-${Object.values(DEMO_LOGINS).map(({ email, description }) => `    ${email.padEnd(26)}${description}`).join('\n')}
+${Object.values(DEMO_LOGINS)
+  .map(({ email, description }) => `    ${email.padEnd(26)}${description}`)
+  .join('\n')}
 `)
 }
 
@@ -40,7 +44,9 @@ async function startDevelopment(): Promise<void> {
 
   const apiUrl = `http://localhost:${API_PORT}`
   const phoneApiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${findLanAddress()}:${API_PORT}`
-  const mailbox = await startMailbox(MAILBOX_PORT, ({ to, subject }) => console.log(`[mail] ${to}: ${subject}`))
+  const mailbox = await startMailbox(MAILBOX_PORT, ({ to, subject }) =>
+    console.log(`[mail] ${to}: ${subject}`),
+  )
   const previewHost = await startPreviewHost(PREVIEW_HOST_PORT, apiUrl)
   const settings: ServerSettings = {
     DATABASE_URL: databaseUrl,
@@ -56,8 +62,18 @@ async function startDevelopment(): Promise<void> {
   const { commands, result } = concurrently(
     [
       { name: 'server', cwd: SERVER_DIRECTORY, command: 'npm run --silent dev', env: settings },
-      { name: 'metro', cwd: PROJECT_DIRECTORY, command: `npx expo start --dev-client --port ${METRO_PORT}`, env: { EXPO_PUBLIC_API_URL: phoneApiUrl } },
-      { name: 'preview', cwd: PREVIEW_DIRECTORY, command: `npx expo start --web --localhost --port ${PREVIEW_PORT}`, env: { BROWSER: 'none', EXPO_PUBLIC_PREVIEW_HOST_URL: previewHost.url } },
+      {
+        name: 'metro',
+        cwd: PROJECT_DIRECTORY,
+        command: `npx expo start --dev-client --port ${METRO_PORT}`,
+        env: { EXPO_PUBLIC_API_URL: phoneApiUrl },
+      },
+      {
+        name: 'preview',
+        cwd: PREVIEW_DIRECTORY,
+        command: `npx expo start --web --localhost --port ${PREVIEW_PORT}`,
+        env: { BROWSER: 'none', EXPO_PUBLIC_PREVIEW_HOST_URL: previewHost.url },
+      },
     ],
     { killOthersOn: ['failure', 'success'] },
   )

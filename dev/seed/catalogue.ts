@@ -23,6 +23,21 @@ const ROWS: [string, string, string, string, string, string, number][] = [
   ['Lawn mower', 'Garden', 'Honda', 'Garage', '489.00', 'Mendip Garden Machinery', 60],
 ]
 
-export const CATALOGUE: CatalogueItem[] = ROWS.map(([name, category, brand, room, price, seller, warrantyMonths]) => ({ name, category, brand, room, price, seller, warrantyMonths }))
+export const CATALOGUE: CatalogueItem[] = ROWS.map(
+  ([name, category, brand, room, price, seller, warrantyMonths]) => ({
+    name,
+    category,
+    brand,
+    room,
+    price,
+    seller,
+    warrantyMonths,
+  }),
+)
 
-export const PROVIDERS = ['Avon Heating', 'Bath Appliance Repairs', 'Mendip Electrical', 'J. Kowalski Plumbing']
+export const PROVIDERS = [
+  'Avon Heating',
+  'Bath Appliance Repairs',
+  'Mendip Electrical',
+  'J. Kowalski Plumbing',
+]

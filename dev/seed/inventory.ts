@@ -13,22 +13,52 @@ export interface InventoryPlan {
   gasCheckDueInDays: number
 }
 
-async function seedBoilerHistory(client: SeedClient, path: string, itemId: string, purchaseDate: string, dueInDays: number): Promise<void> {
+async function seedBoilerHistory(
+  client: SeedClient,
+  path: string,
+  itemId: string,
+  purchaseDate: string,
+  dueInDays: number,
+): Promise<void> {
   const dueDate = addCalendarDays(getToday(), dueInDays)
   const [provider] = PROVIDERS
   const records = [
     { type: 'install', title: 'Installed', date: purchaseDate, cost: '380.00' },
-    { type: 'repair', title: 'Diverter valve replaced', date: addCalendarDays(dueDate, -520), cost: '240.00' },
-    { type: 'service', title: 'Annual service', date: addCalendarMonths(dueDate, -12), cost: '95.00' },
+    {
+      type: 'repair',
+      title: 'Diverter valve replaced',
+      date: addCalendarDays(dueDate, -520),
+      cost: '240.00',
+    },
+    {
+      type: 'service',
+      title: 'Annual service',
+      date: addCalendarMonths(dueDate, -12),
+      cost: '95.00',
+    },
   ]
-  for (const record of records) await postRecord(client, `${path}/service-records`, { ...record, item_id: itemId, provider })
-  await postRecord(client, `${path}/service-schedules`, { item_id: itemId, title: 'Gas check', interval_months: 12, earliest_due_date: dueDate, provider })
+  for (const record of records)
+    await postRecord(client, `${path}/service-records`, { ...record, item_id: itemId, provider })
+  await postRecord(client, `${path}/service-schedules`, {
+    item_id: itemId,
+    title: 'Gas check',
+    interval_months: 12,
+    earliest_due_date: dueDate,
+    provider,
+  })
 }
 
-export async function seedInventory(client: SeedClient, propertyId: string, plan: InventoryPlan): Promise<void> {
+export async function seedInventory(
+  client: SeedClient,
+  propertyId: string,
+  plan: InventoryPlan,
+): Promise<void> {
   const path = `/properties/${propertyId}`
   for (const [index, item] of CATALOGUE.slice(0, plan.itemCount).entries()) {
-    const warrantyEnd = addCalendarDays(getToday(), (WARRANTY_DAYS[index] ?? 0) + plan.warrantyOffsetDays)
+    const warrantyEnd = addCalendarDays(
+      getToday(),
+      (WARRANTY_DAYS[index] ?? 0) + plan.warrantyOffsetDays,
+    )
     const purchaseDate = addCalendarMonths(warrantyEnd, -item.warrantyMonths)
     const itemId = await postRecord(client, `${path}/items`, {
       name: item.name,
@@ -43,13 +73,29 @@ export async function seedInventory(client: SeedClient, propertyId: string, plan
     })
 
     if (index < 3) {
-      const { storage_key } = await uploadDrawing(client, drawReceipt({ ...item, date: purchaseDate }))
-      await postRecord(client, `${path}/documents`, { title: `${item.name} receipt`, kind: 'receipt', storage_key, item_id: itemId })
+      const { storage_key } = await uploadDrawing(
+        client,
+        drawReceipt({ ...item, date: purchaseDate }),
+      )
+      await postRecord(client, `${path}/documents`, {
+        title: `${item.name} receipt`,
+        kind: 'receipt',
+        storage_key,
+        item_id: itemId,
+      })
     }
-    if (index === 0) await seedBoilerHistory(client, path, itemId, purchaseDate, plan.gasCheckDueInDays)
+    if (index === 0)
+      await seedBoilerHistory(client, path, itemId, purchaseDate, plan.gasCheckDueInDays)
     if (index === 3 || index === 4) {
       const date = addCalendarDays(getToday(), -(index * 31 + plan.itemCount * 9))
-      await postRecord(client, `${path}/service-records`, { item_id: itemId, type: 'repair', title: 'Drain pump replaced', date, cost: '128.00', provider: PROVIDERS[1] })
+      await postRecord(client, `${path}/service-records`, {
+        item_id: itemId,
+        type: 'repair',
+        title: 'Drain pump replaced',
+        date,
+        cost: '128.00',
+        provider: PROVIDERS[1],
+      })
     }
   }
 }

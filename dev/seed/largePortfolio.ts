@@ -10,7 +10,14 @@ export interface PortfolioSize {
 
 export const LARGE_PORTFOLIO: PortfolioSize = { propertyCount: 200, itemCount: 20_000 }
 
-const STREETS = ['Alder Road', 'Riverside Court', 'Mill Lane', 'Quay Street', 'Orchard Way', 'Castle Mews']
+const STREETS = [
+  'Alder Road',
+  'Riverside Court',
+  'Mill Lane',
+  'Quay Street',
+  'Orchard Way',
+  'Castle Mews',
+]
 
 const INSERT_ITEMS = `
   insert into items (id, property_id, name, category_name, brand_name, room, price, currency, seller, serial,
@@ -31,16 +38,28 @@ const INSERT_SERVICE_RECORDS = `
   where property_id = any($1::uuid[])`
 
 /** Creates the properties through the API and their records with SQL. Resolves to the property ids. */
-export async function seedLargePortfolio(client: SeedClient, databaseUrl: string, { propertyCount, itemCount }: PortfolioSize): Promise<string[]> {
+export async function seedLargePortfolio(
+  client: SeedClient,
+  databaseUrl: string,
+  { propertyCount, itemCount }: PortfolioSize,
+): Promise<string[]> {
   const propertyIds: string[] = []
   for (let index = 0; index < propertyCount; index++) {
     const street = STREETS[index % STREETS.length]
     const name = index === 0 ? 'Harbour Hotel' : `${index} ${street}`
-    const id = await postRecord(client, '/properties', { name, type: index === 0 ? 'commercial' : index % 3 ? 'flat' : 'house', address: `${street}, Bristol` })
+    const id = await postRecord(client, '/properties', {
+      name,
+      type: index === 0 ? 'commercial' : index % 3 ? 'flat' : 'house',
+      address: `${street}, Bristol`,
+    })
     await client.http.put(`/properties/${id}/preferences`, { group_name: street })
     propertyIds.push(id)
   }
-  await queryDatabase(databaseUrl, INSERT_ITEMS, [propertyIds, itemCount, JSON.stringify(CATALOGUE)])
+  await queryDatabase(databaseUrl, INSERT_ITEMS, [
+    propertyIds,
+    itemCount,
+    JSON.stringify(CATALOGUE),
+  ])
   await queryDatabase(databaseUrl, INSERT_SERVICE_RECORDS, [propertyIds, PROVIDERS])
   await queryDatabase(databaseUrl, 'analyze')
   return propertyIds

@@ -18,7 +18,14 @@ async function openSyncedAccount() {
   }
   const requests = stubServer(context.account.api, (request) =>
     request.path === '/sync/pull'
-      ? { body: { changes: server.changes.splice(0), cursors: server.cursors, has_more: false, epoch: EPOCH } }
+      ? {
+          body: {
+            changes: server.changes.splice(0),
+            cursors: server.cursors,
+            has_more: false,
+            epoch: EPOCH,
+          },
+        }
       : server.answerWrite(request),
   )
   await context.account.sync.synchronise()
@@ -90,7 +97,9 @@ test('keeps an unsent edit on top of a pulled record', async () => {
   const { account, property, server, readProperty } = await openSyncedAccount()
   server.answerWrite = answerWithError(503, 'unavailable')
   await updateProperty(account, property, { name: 'Birch House' })
-  server.changes = [{ table: 'properties', id: property.id, record: { ...property, notes: 'Remote' } }]
+  server.changes = [
+    { table: 'properties', id: property.id, record: { ...property, notes: 'Remote' } },
+  ]
   await account.sync.synchronise()
   expect(await readProperty()).toMatchObject({ name: 'Birch House', notes: 'Remote' })
 })
@@ -117,7 +126,9 @@ test('keeps the values of a refused edit', async () => {
   server.answerWrite = answerWithError(403, 'forbidden')
   await updateProperty(account, property, { name: 'Birch House' })
   await account.sync.synchronise()
-  expect(await listWrites(account.database)).toMatchObject([{ status: 'refused', error_code: 'forbidden', body: { name: 'Birch House' } }])
+  expect(await listWrites(account.database)).toMatchObject([
+    { status: 'refused', error_code: 'forbidden', body: { name: 'Birch House' } },
+  ])
 })
 
 test('holds the writes that depend on a refused create', async () => {

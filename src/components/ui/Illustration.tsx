@@ -41,10 +41,7 @@ export function LogoMark({ size = 48 }: { size?: number }): ReactElement {
   const { colors } = useTheme()
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">
-      <Path
-        fill={colors.accent}
-        d={LOGO_PATH}
-      />
+      <Path fill={colors.accent} d={LOGO_PATH} />
     </Svg>
   )
 }

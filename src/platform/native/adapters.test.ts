@@ -21,5 +21,7 @@ test('removes personal fields from a crash report', () => {
 })
 
 test('reports a permission as denied only when no prompt can be shown', () => {
-  expect([true, false].map((canAskAgain) => toPermissionStatus({ granted: false, canAskAgain }))).toEqual(['undetermined', 'denied'])
+  expect(
+    [true, false].map((canAskAgain) => toPermissionStatus({ granted: false, canAskAgain })),
+  ).toEqual(['undetermined', 'denied'])
 })
