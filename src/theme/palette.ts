@@ -23,6 +23,7 @@ export const lightPalette = {
   black: '#000000',
   white: '#FFFFFF',
   shade: '#000000A6',
+  ring: '#E11D2E',
 }
 
 export type Palette = typeof lightPalette

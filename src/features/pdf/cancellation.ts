@@ -1,0 +1,3 @@
+export function assertNotCancelled(signal: AbortSignal): void {
+  if (signal.aborted) throw new Error('The PDF was cancelled')
+}

@@ -1,0 +1,7 @@
+export { ConditionChip, getConditionTone } from './chips'
+export { createDraft, type NewDraft } from './draftMutations'
+export { FinalReportScreen } from './FinalReportScreen'
+export { formatPhotoTime } from './photoTime'
+export { loadBaseline, loadDraft, loadDraftRows, type Draft, type DraftRows } from './queries'
+export { ReportPhoto } from './ReportPhoto'
+export { showReportPhotos, type TitledPhoto } from './ReportPhotoViewer'
