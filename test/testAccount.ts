@@ -29,6 +29,8 @@ export function buildUser(fields = {}) {
     id: createId(),
     email: 'robin@lintel.example',
     email_verified_at: CREATED_AT,
+    email_released_at: null,
+    has_password: true,
     display_name: 'Robin Hale',
     default_currency: 'GBP',
     is_digest_enabled: true,

@@ -50,8 +50,7 @@ export class SessionManager {
   }
 
   /** The user's own choice: removes the account's records, files and reminders from the device. */
-  async signOut(): Promise<void> {
-    const { account } = this.state.getState()
+  async signOut(account = this.state.getState().account): Promise<void> {
     // Signing out works offline; the token is deleted from the device either way.
     void this.api.request('POST', '/auth/logout', {}).catch(() => undefined)
     await this.closeSession(false)

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 import type { ReactElement } from 'react'
 import { OverlayHost } from '@/components/ui'
+import { AccountGate } from '@/features/auth'
 import { SyncBannerProvider } from '@/features/sync-status'
 import { useSessionState } from '@/session'
 import { AccountProvider } from './AccountProvider'
@@ -13,9 +14,11 @@ export function SignedInLayout(): ReactElement | null {
   return (
     <AccountProvider account={account}>
       <OverlayHost>
-        <SyncBannerProvider>
-          <Stack screenOptions={stackOptions} />
-        </SyncBannerProvider>
+        <AccountGate>
+          <SyncBannerProvider>
+            <Stack screenOptions={stackOptions} />
+          </SyncBannerProvider>
+        </AccountGate>
       </OverlayHost>
     </AccountProvider>
   )

@@ -1,3 +1,4 @@
+export { Avatar } from './Avatar'
 export { Button, IconButton } from './Button'
 export { Card, Divider, RowGroup, RowGroupCell, SectionHeader } from './Card'
 export { ChipRow, ChoiceChip, StatusChip } from './Chip'
@@ -5,7 +6,7 @@ export { ForbiddenScreen, MissingScreen, RecordFallbackScreen } from './fallback
 export { ChoiceField } from './fields/ChoiceField'
 export { chooseCurrency, CurrencyField } from './fields/CurrencyField'
 export { chooseDate, DateField } from './fields/DateField'
-export { Field } from './fields/Field'
+export { Field, getFrameClasses } from './fields/Field'
 export { MoreDetails } from './fields/MoreDetails'
 export { PickerField } from './fields/PickerField'
 export { FormTextField, Input, SearchField, TextField } from './fields/TextField'

@@ -1,28 +1,104 @@
 import { zodResolver } from '@hookform/resolvers/zod'
+import { router } from 'expo-router'
+import LogOut from 'lucide-react-native/icons/log-out'
+import Mail from 'lucide-react-native/icons/mail'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import { SafeAreaView } from 'react-native-safe-area-context'
 import { z } from 'zod'
-import type { Schemas } from '@/api/types'
-import { Button, emailText, FormTextField, ScrollScreen } from '@/components/ui'
-import { useSessionManager } from '@/session'
+import {
+  Banner,
+  Button,
+  Card,
+  emailText,
+  KEYBOARD_CLEARANCE,
+  LogoMark,
+  Text,
+} from '@/components/ui'
+import { useSessionManager, useSessionState } from '@/session'
+import { useTheme } from '@/theme'
+import { EmailField, PasswordField } from './fields'
+import { logIn } from './mutations'
+import { useServerSubmit } from './useServerSubmit'
+import { passwordText } from './validation'
 
-const signInSchema = z.object({ email: emailText, password: z.string() })
+const signInSchema = z.object({ email: emailText, password: passwordText })
+
+function Welcome(): ReactElement {
+  const { t } = useTranslation()
+  const { tw } = useTheme()
+  return (
+    <View style={tw`grow items-center justify-center gap-2 py-4`}>
+      <View style={tw`h-20 w-20 items-center justify-center rounded-3xl bg-accent-tint`}>
+        <LogoMark />
+      </View>
+      <Text variant="display" role="heading" style={tw`mt-1`}>
+        {t('auth.appName')}
+      </Text>
+      <Text color="secondary" style={tw`max-w-72 text-center`}>
+        {t('auth.signIn.tagline')}
+      </Text>
+    </View>
+  )
+}
 
 export function SignInScreen(): ReactElement {
+  const { t } = useTranslation()
+  const { tw } = useTheme()
   const sessionManager = useSessionManager()
-  const { control, handleSubmit } = useForm({
+  const isExpired = useSessionState((state) => state.isExpired)
+  const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   })
-  const submitForm = handleSubmit(async (fields) => {
-    await sessionManager.signIn(
-      await sessionManager.api.request<Schemas['Session']>('POST', '/auth/login', fields),
-    )
+  const { run, isRunning } = useServerSubmit(form, (fields) => logIn(sessionManager, fields), {
+    invalid_credentials: { name: 'password' },
   })
+  const openWithEmail = (pathname: '/sign-up' | '/email-code' | '/forgot-password'): void =>
+    router.push({ pathname, params: { email: form.getValues('email').trim() } })
+
   return (
-    <ScrollScreen isTabRoot title="Lintel" footer={<Button label="Sign in" onPress={submitForm} />}>
-      <FormTextField control={control} name="email" label="Email" keyboardType="email-address" />
-      <FormTextField control={control} name="password" label="Password" secureTextEntry />
-    </ScrollScreen>
+    <SafeAreaView style={tw`flex-1 bg-background`}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={tw`grow gap-3 p-4`}
+      >
+        <Welcome />
+        {isExpired && <Banner icon={LogOut} message={t('auth.signIn.expired')} />}
+        <Card isHighlighted style={tw`gap-3 pb-2`}>
+          <EmailField
+            control={form.control}
+            name="email"
+            returnKeyType="next"
+            onSubmitEditing={() => form.setFocus('password')}
+          />
+          <PasswordField control={form.control} name="password" onSubmitEditing={run} />
+          <View style={tw`mt-1 gap-1`}>
+            <Button label={t('auth.signIn.submit')} onPress={run} isLoading={isRunning} />
+            <Button
+              variant="plain"
+              isCompact
+              label={t('auth.forgotPassword')}
+              onPress={() => openWithEmail('/forgot-password')}
+            />
+          </View>
+        </Card>
+        <Button
+          variant="secondary"
+          icon={Mail}
+          label={t('auth.signIn.useCode')}
+          onPress={() => openWithEmail('/email-code')}
+        />
+        <Button
+          variant="plain"
+          label={t('auth.signIn.createAccount')}
+          onPress={() => openWithEmail('/sign-up')}
+        />
+      </KeyboardAwareScrollView>
+    </SafeAreaView>
   )
 }

@@ -1,3 +1,4 @@
+export { auth, profile } from './accounts'
 export { common } from './common'
 export { errors } from './errors'
 export { media } from './media'
