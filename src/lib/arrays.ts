@@ -18,3 +18,10 @@ export function groupBy<Element, Key>(
   }
   return groups
 }
+
+/** A copy of `elements` without `element` if it was there, and with it otherwise. */
+export function toggleElement<Element>(elements: readonly Element[], element: Element): Element[] {
+  return elements.includes(element)
+    ? elements.filter((other) => other !== element)
+    : [...elements, element]
+}

@@ -6,3 +6,4 @@ export {
   useSyncStatus,
 } from './context'
 export { useLiveQuery, useRecord } from './useLiveQuery'
+export { useGrowingLimit } from './useGrowingLimit'

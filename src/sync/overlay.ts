@@ -29,7 +29,10 @@ export function applyChange(
   if (change.action === 'delete') return null
   if (change.action === 'create')
     return record ?? { ...change.fields, id: change.id, updated_at: editTime }
-  return record && { ...record, ...change.fields, updated_at: editTime }
+  const baseRecord = record ?? change.defaults
+  return baseRecord
+    ? { ...baseRecord, ...change.fields, id: change.id, updated_at: editTime }
+    : null
 }
 
 export function storeRecords(batch: WriteBatch, states: Iterable<RecordState>): void {

@@ -4,7 +4,7 @@ import type { AppErrorCode } from '@/lib/appError'
 
 /** The expected effect of a write on one record, shown until the server's version arrives. */
 export type LocalChange =
-  | { action: 'create' | 'update'; table: TableName; id: string; fields: object }
+  | { action: 'create' | 'update'; table: TableName; id: string; fields: object; defaults?: object }
   | { action: 'delete'; table: TableName; id: string }
 
 export interface Write {
@@ -71,6 +71,15 @@ export function updateRecord<Name extends TableName>(
   fields: Partial<RecordOf<Name>>,
 ): LocalChange {
   return { action: 'update', table, id, fields }
+}
+
+/** For a PUT, where another device may have made the record: no later write depends on this one. */
+export function upsertRecord<Name extends TableName>(
+  table: Name,
+  defaults: Omit<RecordOf<Name>, 'updated_at'> & { id: string },
+  fields: Partial<RecordOf<Name>>,
+): LocalChange {
+  return { action: 'update', table, id: defaults.id, fields, defaults }
 }
 
 export function deleteRecord(table: TableName, id: string): LocalChange {

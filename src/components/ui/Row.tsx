@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { Switch, View } from 'react-native'
 import { useTheme, type Tone } from '@/theme'
 import { Icon, IconTile } from './Icon'
+import { Checkmark } from './indicators'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 import { useAction } from './useAction'
@@ -17,6 +18,8 @@ interface RowProps {
   /** Not a button when the row has `onPress`: controls must not nest. */
   trailing?: ReactNode
   hasChevron?: boolean
+  /** Makes the row a checkbox, with its mark in place of `trailing`. */
+  isChecked?: boolean
   onPress?: () => unknown
   onLongPress?: () => void
 }
@@ -29,6 +32,7 @@ export function Row({
   leading,
   trailing,
   hasChevron,
+  isChecked,
   onPress,
   onLongPress,
 }: RowProps): ReactElement {
@@ -48,13 +52,23 @@ export function Row({
         </Text>
         {!!subtitle && <Text variant="detail">{subtitle}</Text>}
       </View>
-      {!!trailing && <View style={tw`max-w-1/2 items-end`}>{trailing}</View>}
+      {isChecked === undefined ? (
+        !!trailing && <View style={tw`max-w-1/2 items-end`}>{trailing}</View>
+      ) : (
+        <Checkmark isChecked={isChecked} />
+      )}
       {hasChevron && <Icon icon={ChevronRight} size={18} />}
     </>
   )
   if (!onPress) return <View style={style}>{content}</View>
   return (
-    <Touchable onPress={() => run()} onLongPress={onLongPress} style={style}>
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
+      onPress={() => run()}
+      onLongPress={onLongPress}
+      style={style}
+    >
       {content}
     </Touchable>
   )

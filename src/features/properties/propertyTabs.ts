@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react'
 import type { Schemas } from '@/api/types'
+import { DocumentsTab } from '@/features/documents'
+import { ItemsTab } from '@/features/items'
 import { AboutTab } from './AboutTab'
 
 interface PropertyTab {
@@ -8,9 +10,9 @@ interface PropertyTab {
 }
 
 export const PROPERTY_TABS: PropertyTab[] = [
-  { key: 'items', Content: AboutTab },
+  { key: 'items', Content: ItemsTab },
 
-  { key: 'documents', Content: AboutTab },
+  { key: 'documents', Content: DocumentsTab },
 
   { key: 'inspections', Content: AboutTab },
 

@@ -31,6 +31,7 @@ export const common = {
   searchOrAdd: 'Search, or type a new one',
   noMatches: 'Nothing matches',
   waitingForConnection: 'Waiting for connection',
+  waitingToSync: 'Waiting to sync',
   updatedToday: 'Updated today at {{time}}',
   updatedOn: 'Updated {{date}} at {{time}}',
   tabs: {

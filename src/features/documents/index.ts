@@ -1,0 +1,8 @@
+export { AttachmentsField } from './AttachmentsField'
+export { DocumentRow } from './DocumentRow'
+export { DocumentScreen } from './DocumentScreen'
+export { DocumentsTab } from './DocumentsTab'
+export { buildAttachmentWrites, toAttachment, type Attachment } from './mutations'
+export { listItemDocuments } from './queries'
+export { useAddDocuments } from './useAddDocuments'
+export { useAttachmentMenu } from './useAttachmentMenu'

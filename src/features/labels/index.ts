@@ -1,0 +1,5 @@
+export { getCategoryIcon } from './labelIcons'
+export { BrandsScreen, CategoriesScreen, GroupsScreen } from './LabelManagerScreen'
+export { chooseLabel, choosePropertyGroup, LabelField } from './labelPickers'
+export { setPropertyPreference } from './mutations'
+export { findLabelByName, listLabels, type LabelTable } from './queries'

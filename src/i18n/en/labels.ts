@@ -1,0 +1,53 @@
+export const labels = {
+  duplicateName: 'You already have one with this name',
+  deleteTitle: 'Delete “{{name}}”?',
+  unusedDeleteMessage: 'Nothing uses it at the moment.',
+  categories: {
+    title: 'Categories',
+    field: 'Category',
+    none: 'Uncategorised',
+    add: 'Add category',
+    emptyTitle: 'No categories yet',
+    emptyMessage: 'Categories sort your items, such as Heating or Furniture.',
+    usage_zero: 'No items',
+    usage_one: '1 item',
+    usage_other: '{{count, number}} items',
+    deleteMessage_one: '1 item will show as Uncategorised. The item itself is kept.',
+    deleteMessage_other:
+      '{{count, number}} items will show as Uncategorised. The items themselves are kept.',
+  },
+  brands: {
+    title: 'Brands',
+    field: 'Brand',
+    none: 'No brand',
+    add: 'Add brand',
+    emptyTitle: 'No brands yet',
+    emptyMessage: 'Brands that you add to items are collected here, ready for next time.',
+    usage_zero: 'No items',
+    usage_one: '1 item',
+    usage_other: '{{count, number}} items',
+    deleteMessage_one: '1 item will have no brand. The item itself is kept.',
+    deleteMessage_other:
+      '{{count, number}} items will have no brand. The items themselves are kept.',
+  },
+  property_groups: {
+    title: 'Groups',
+    field: 'Group',
+    none: 'No group',
+    add: 'Add group',
+    emptyTitle: 'No groups yet',
+    emptyMessage: 'File properties under a name, such as a building or a client. Only you see it.',
+    usage_zero: 'No properties',
+    usage_one: '1 property',
+    usage_other: '{{count, number}} properties',
+    deleteMessage_one: '1 property will have no group. The property itself is kept.',
+    deleteMessage_other:
+      '{{count, number}} properties will have no group. The properties themselves are kept.',
+  },
+  writes: {
+    create: 'Add “{{name}}” to {{list}}',
+    rename: 'Rename “{{name}}” to “{{newName}}”',
+    delete: 'Delete “{{name}}” from {{list}}',
+    preference: 'Change your settings for “{{name}}”',
+  },
+} as const
