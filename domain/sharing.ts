@@ -1,5 +1,4 @@
 import { DAY_MS } from './calendarDates'
-
 import { ROLES, type Role } from './properties'
 
 /** An offer is an invite or a handover: something that its recipient accepts or declines. */
