@@ -43,3 +43,10 @@ export function canManageMembership(
   const isOwnInvite = membership.status === 'invited' && membership.invited_by === actor.userId
   return isOwnInvite || ROLES.indexOf(actor.role) < ROLES.indexOf(membership.role)
 }
+
+export function isInviteExpired(
+  { invite_expires_at: expiresAt }: { invite_expires_at: string | null },
+  now: string,
+): boolean {
+  return expiresAt !== null && Date.parse(expiresAt) <= Date.parse(now)
+}

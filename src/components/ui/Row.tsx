@@ -9,7 +9,7 @@ import { Text } from './Text'
 import { Touchable } from './Touchable'
 import { useAction } from './useAction'
 
-interface RowProps {
+export interface RowProps {
   title: string
   subtitle?: string | null
   icon?: LucideIcon

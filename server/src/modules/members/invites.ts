@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { eq } from 'drizzle-orm'
-import { getOfferExpiry } from '@domain/sharing'
+import { getOfferExpiry, isInviteExpired } from '@domain/sharing'
 import { normaliseEmail } from '@domain/text'
 import type { Configuration } from '@/configuration'
 import { matchesAnyId } from '@/database/queries'
@@ -35,8 +35,9 @@ async function assertInvitable(
   { transaction, now }: WriteContext,
   existingMemberships: Membership[],
 ): Promise<void> {
-  for (const { property_id, status, invite_expires_at } of existingMemberships) {
-    if (invite_expires_at && invite_expires_at <= now) continue
+  const currentMembership = existingMemberships.find((row) => !isInviteExpired(row, now))
+  if (currentMembership) {
+    const { property_id, status } = currentMembership
     const code = status === 'active' ? 'already_member' : 'already_invited'
     throw new ApiError(409, code, `invite_email is already ${status} in property ${property_id}`, {
       fieldErrors: { invite_email: `is already ${status}` },

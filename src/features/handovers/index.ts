@@ -1,0 +1,5 @@
+export { HandoverContents } from './HandoverContents'
+export { HandoverScreen } from './HandoverScreen'
+export { PendingHandoverCard } from './PendingHandoverCard'
+export { useServerPreview } from './useServerPreview'
+export { NewHandoverScreen } from './wizard/NewHandoverScreen'

@@ -1,0 +1,3 @@
+export { InboxScreen } from './InboxScreen'
+export { OfferScreen } from './OfferScreen'
+export { useInboxBadgeCount } from './useInboxBadgeCount'

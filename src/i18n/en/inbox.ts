@@ -1,0 +1,46 @@
+export const inbox = {
+  empty: {
+    title: 'Nothing waiting for you',
+    message: 'Invites and handovers sent to {{email}} will appear here.',
+    action: 'Check again',
+  },
+  verify: {
+    title: 'Expecting something?',
+    message: 'Invites and handovers appear here once your email address is verified.',
+  },
+  sections: { open: 'Waiting for you', sent: 'Your handovers', past: 'Past' },
+  kinds: { invite: 'Invite', handover: 'Handover' },
+  from: { invite: 'Invite from {{name}}', handover: 'Handover from {{name}}' },
+  to: 'To {{email}}',
+  groupTitle: '{{group}} · {{count}} properties',
+  propertiesTitle: '{{count}} properties',
+  accept: 'Accept',
+  decline: 'Decline',
+  review: 'Review and accept',
+  joining: 'Adding {{title}} to your properties',
+  openProperty: 'Open property',
+  openProperties: 'Open Properties',
+  sentOn: 'Sent {{date}}',
+  yourAccess: 'Your access',
+  effects: {
+    invite: '{{name}} would like to share these records with you.',
+    all: 'You become the owner of this property and all of its records.',
+    selected: 'You get your own copy of these records, as a new property.',
+  },
+  closed: {
+    accepted: 'You accepted this.',
+    declined: 'You declined this.',
+    cancelled: 'This was cancelled, so it can no longer be accepted.',
+    expired: 'This was not answered in time. Ask {{name}} to send it again.',
+  },
+  access: {
+    title: 'Who will have access',
+    senderDetail: 'Will be a viewer until you remove them',
+    keepHint: 'Tick the people you want to keep. The others lose access when you accept.',
+  },
+  confirmDecline: {
+    title: 'Decline {{title}}?',
+    message: '{{name}} will be told. To accept later, you would need them to send it again.',
+  },
+  writes: { accept: 'Accept “{{title}}”', decline: 'Decline “{{title}}”' },
+} as const
