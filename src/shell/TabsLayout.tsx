@@ -1,12 +1,13 @@
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactElement } from 'react'
+import { useInboxBadgeCount } from '@/features/inbox'
 import { TabBar } from './TabBar'
 
 export function TabsLayout(): ReactElement {
   const badgeCounts = {
     alerts: 0,
 
-    inbox: 0,
+    inbox: useInboxBadgeCount(),
   }
   return (
     <Tabs

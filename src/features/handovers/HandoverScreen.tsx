@@ -92,7 +92,10 @@ function HandoverDetail({
       <RowGroup>
         <ValueRow label={t('handovers.status.property')} value={property.name} />
         <ValueRow label={t('handovers.status.to')} value={handover.to_email} />
-        <ValueRow label={t('handovers.status.started')} value={formatDateTime(handover.created_at)} />
+        <ValueRow
+          label={t('handovers.status.started')}
+          value={formatDateTime(handover.created_at)}
+        />
         {status !== 'pending' && (
           <ValueRow
             label={t('handovers.status.ended')}

@@ -11,7 +11,12 @@ interface AccessListProps {
 }
 
 /** Who can see the property after a handover. Other members stay only if they are checked. */
-export function AccessList({ senderName, members, keptIds, onChange }: AccessListProps): ReactElement {
+export function AccessList({
+  senderName,
+  members,
+  keptIds,
+  onChange,
+}: AccessListProps): ReactElement {
   const { t } = useTranslation()
   const toggleMember = (id: string): void =>
     onChange(keptIds.includes(id) ? keptIds.filter((keptId) => keptId !== id) : [...keptIds, id])

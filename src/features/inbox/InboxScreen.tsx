@@ -79,7 +79,11 @@ function EmptyInbox(): ReactElement {
         <View style={tw`px-4 pt-1`}>
           <VerifyEmailCard />
         </View>
-        <EmptyState icon={Inbox} title={t('inbox.verify.title')} message={t('inbox.verify.message')} />
+        <EmptyState
+          icon={Inbox}
+          title={t('inbox.verify.title')}
+          message={t('inbox.verify.message')}
+        />
       </>
     )
   }

@@ -46,7 +46,9 @@ export function OfferCard({ offer, now, isHighlighted }: OfferCardProps): ReactE
             <StatusChip
               key={role}
               icon={ROLE_ICONS[role]}
-              label={t(offer.preview ? `handovers.preview.${offer.preview.scope}` : `common.roles.${role}`)}
+              label={t(
+                offer.preview ? `handovers.preview.${offer.preview.scope}` : `common.roles.${role}`,
+              )}
             />
           ))}
           <OfferStatusChip offer={offer} now={now} />

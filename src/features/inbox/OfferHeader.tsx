@@ -9,7 +9,13 @@ import { formatDate, toCalendarDate } from '@/lib/dates'
 import { useTheme } from '@/theme'
 import { formatOfferTitle } from './offerTitle'
 
-export function OfferHeader({ offer, now }: { offer: Schemas['Offer']; now: string }): ReactElement {
+export function OfferHeader({
+  offer,
+  now,
+}: {
+  offer: Schemas['Offer']
+  now: string
+}): ReactElement {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const status = getOfferStatus(offer, now)

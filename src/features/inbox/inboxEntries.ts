@@ -12,7 +12,10 @@ function getPosition(index: number, count: number): { isFirst: boolean; isLast: 
   return { isFirst: index === 0, isLast: index === count - 1 }
 }
 
-export function buildInboxEntries({ offers, sentHandovers }: InboxRecords, now: string): InboxEntry[] {
+export function buildInboxEntries(
+  { offers, sentHandovers }: InboxRecords,
+  now: string,
+): InboxEntry[] {
   const buildOfferEntries = (section: 'open' | 'past'): InboxEntry[] =>
     offers
       .filter((offer) => (getOfferStatus(offer, now) === 'pending') === (section === 'open'))
@@ -22,13 +25,11 @@ export function buildInboxEntries({ offers, sentHandovers }: InboxRecords, now: 
         offer,
         ...getPosition(index, length),
       }))
-  const sentEntries = sentHandovers.map(
-    (sent, index, { length }): InboxEntry => ({
-      id: sent.handover.id,
-      section: 'sent',
-      ...sent,
-      ...getPosition(index, length),
-    }),
-  )
+  const sentEntries = sentHandovers.map((sent, index, { length }): InboxEntry => ({
+    id: sent.handover.id,
+    section: 'sent',
+    ...sent,
+    ...getPosition(index, length),
+  }))
   return [...buildOfferEntries('open'), ...sentEntries, ...buildOfferEntries('past')]
 }

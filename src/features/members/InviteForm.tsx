@@ -77,7 +77,11 @@ export function InviteForm({ property, group }: InviteFormProps): ReactElement {
     >
       <RowGroup>
         {coveredGroup ? (
-          <Row icon={Layers} title={coveredGroup.name} subtitle={formatPropertyNames(coveredGroup)} />
+          <Row
+            icon={Layers}
+            title={coveredGroup.name}
+            subtitle={formatPropertyNames(coveredGroup)}
+          />
         ) : (
           property && <Row icon={Building} title={property.name} subtitle={property.address} />
         )}

@@ -46,7 +46,7 @@ export async function sendInvite(account: Account, fields: InviteFields): Promis
   await account.outbox.enqueue({
     description: t('members.writes.invite', {
       name: email,
-      property: groupName ?? properties[0]?.name,
+      property: groupName ?? properties.map(({ name }) => name).join(', '),
     }),
     method: 'POST',
     path: '/invites',

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react'
 import type { Schemas } from '@/api/types'
+import { MembersTab } from '@/features/members'
 import { DocumentsTab } from '@/features/documents'
 import { ItemsTab } from '@/features/items'
 import { AboutTab } from './AboutTab'
@@ -16,5 +17,5 @@ export const PROPERTY_TABS: PropertyTab[] = [
 
   { key: 'inspections', Content: AboutTab },
 
-  { key: 'members', Content: AboutTab },
+  { key: 'members', Content: MembersTab },
 ]

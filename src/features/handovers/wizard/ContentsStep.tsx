@@ -49,7 +49,9 @@ export function ContentsStep({ form, inventory, heading }: ContentsStepProps): R
   )
   const rows = useMemo(() => {
     const foldedQuery = foldText(query.trim())
-    return allRows.filter((row) => foldText(`${row.title} ${row.subtitle ?? ''}`).includes(foldedQuery))
+    return allRows.filter((row) =>
+      foldText(`${row.title} ${row.subtitle ?? ''}`).includes(foldedQuery),
+    )
   }, [allRows, query])
   const selectedIds = new Set(selection[idsField])
   const areAllSelected = rows.every(({ id }) => selectedIds.has(id))
@@ -87,7 +89,13 @@ export function ContentsStep({ form, inventory, heading }: ContentsStepProps): R
         <ChipRow>
           <ChoiceChip
             label={t(`handovers.contents.${areAllSelected ? 'selectNone' : 'selectAll'}`)}
-            onPress={() => setSelected(idsField, rows.map(({ id }) => id), !areAllSelected)}
+            onPress={() =>
+              setSelected(
+                idsField,
+                rows.map(({ id }) => id),
+                !areAllSelected,
+              )
+            }
           />
           {linkedIds.length > 0 && (
             <ChoiceChip

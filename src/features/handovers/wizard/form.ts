@@ -12,7 +12,10 @@ function createWizardSchema(senderEmail: string) {
   const idList = z.array(z.string())
   return z.object({
     ...createOfferFields(senderEmail),
-    recipientKind: z.enum(RECIPIENT_KINDS).nullable().refine(Boolean, t('handovers.recipient.kindRequired')),
+    recipientKind: z
+      .enum(RECIPIENT_KINDS)
+      .nullable()
+      .refine(Boolean, t('handovers.recipient.kindRequired')),
     selection: z
       .object({ scope: z.enum(HANDOVER_SCOPES), item_ids: idList, document_ids: idList })
       .transform((selection) =>
