@@ -25,3 +25,7 @@ export function toggleElement<Element>(elements: readonly Element[], element: El
     ? elements.filter((other) => other !== element)
     : [...elements, element]
 }
+
+export function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]))
+}

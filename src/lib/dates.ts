@@ -22,6 +22,7 @@ const dateFormats = {
     timeZone: 'UTC',
   }),
   month: new Intl.DateTimeFormat(undefined, { month: 'short', timeZone: 'UTC' }),
+  monthInitial: new Intl.DateTimeFormat(undefined, { month: 'narrow', timeZone: 'UTC' }),
 }
 
 /** The calendar date of `instant` in the device's time zone. */

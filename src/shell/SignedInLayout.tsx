@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 import type { ReactElement } from 'react'
 import { OverlayHost } from '@/components/ui'
+import { ReminderScheduler } from '@/features/alerts'
 import { AccountGate } from '@/features/auth'
 import { SyncBannerProvider } from '@/features/sync-status'
 import { useSessionState } from '@/session'
@@ -20,6 +21,7 @@ export function SignedInLayout(): ReactElement | null {
           </SyncBannerProvider>
         </AccountGate>
       </OverlayHost>
+      <ReminderScheduler />
     </AccountProvider>
   )
 }

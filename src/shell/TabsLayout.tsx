@@ -1,11 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactElement } from 'react'
 import { useInboxBadgeCount } from '@/features/inbox'
+import { useAlertBadgeCount } from '@/features/alerts'
 import { TabBar } from './TabBar'
 
 export function TabsLayout(): ReactElement {
   const badgeCounts = {
-    alerts: 0,
+    alerts: useAlertBadgeCount(),
 
     inbox: useInboxBadgeCount(),
   }

@@ -18,6 +18,7 @@ export {
   emailText,
   optionalAmountText,
 } from './fields/validation'
+export { GroupedList } from './GroupedList'
 export { Icon, IconTile } from './Icon'
 export { Illustration, LogoMark } from './Illustration'
 export { Banner, Checkmark, ProgressBar, Stat, UpdatedAt } from './indicators'

@@ -1,0 +1,5 @@
+export { DueScreen } from './DueScreen'
+export { ItemServiceSection } from './ItemServiceSection'
+export { EditScheduleScreen, NewScheduleScreen } from './scheduleFormScreens'
+export { ScheduleScreen } from './ScheduleScreen'
+export { TimelineScreen } from './TimelineScreen'
