@@ -5,7 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTheme } from '@/theme'
 import { RowGroupCell, SectionHeader } from './Card'
 
-interface GroupedListProps<Row, Group> extends Pick<FlashListProps<Row>, 'refreshControl' | 'ListEmptyComponent'> {
+interface GroupedListProps<Row, Group> extends Pick<
+  FlashListProps<Row>,
+  'refreshControl' | 'ListEmptyComponent'
+> {
   /** Sorted so that each group's rows are adjacent. */
   rows: Row[]
   getKey: (row: Row) => string
@@ -17,13 +20,23 @@ interface GroupedListProps<Row, Group> extends Pick<FlashListProps<Row>, 'refres
 }
 
 /** A virtualised list in which each group is a card under its own heading. */
-export function GroupedList<Row, Group extends string>({ rows, getKey, getGroup, describeGroup, renderRow, onEndReached, header, ...listProps }: GroupedListProps<Row, Group>): ReactElement {
+export function GroupedList<Row, Group extends string>({
+  rows,
+  getKey,
+  getGroup,
+  describeGroup,
+  renderRow,
+  onEndReached,
+  header,
+  ...listProps
+}: GroupedListProps<Row, Group>): ReactElement {
   const { tw } = useTheme()
   const { bottom } = useSafeAreaInsets()
 
   function renderCell({ item: row, index }: { item: Row; index: number }): ReactElement {
     const group = getGroup(row)
-    const isOutsideGroup = (neighbour: Row | undefined): boolean => !neighbour || getGroup(neighbour) !== group
+    const isOutsideGroup = (neighbour: Row | undefined): boolean =>
+      !neighbour || getGroup(neighbour) !== group
     const isFirst = isOutsideGroup(rows[index - 1])
     return (
       <View>

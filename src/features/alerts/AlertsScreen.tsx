@@ -6,14 +6,29 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ALERT_GROUPS, type AlertGroup } from '@domain/alerts'
-import { Banner, ChipRow, ChoiceChip, EmptyState, GroupedList, IconButton, Screen, Skeleton } from '@/components/ui'
+import {
+  Banner,
+  ChipRow,
+  ChoiceChip,
+  EmptyState,
+  GroupedList,
+  IconButton,
+  Screen,
+  Skeleton,
+} from '@/components/ui'
 import { useSyncRefreshControl } from '@/features/sync-status'
 import { useToday } from '@/lib/useToday'
 import { useGrowingLimit, useLiveQuery } from '@/session'
 import { useTheme } from '@/theme'
 import { AlertRow } from './AlertRow'
 import { PermissionBanner } from './PermissionBanner'
-import { countAlerts, listAlerts, listMutedPropertyIds, sumAlertCounts } from './queries'
+import {
+  countAlerts,
+  listAlerts,
+  listMutedPropertyIds,
+  sumAlertCounts,
+  type AlertCounts,
+} from './queries'
 
 interface AlertFilter {
   key: 'all' | 'expiring' | 'services' | 'expired'
@@ -37,22 +52,62 @@ function Notices(): ReactElement {
   return (
     <>
       <PermissionBanner />
-      {mutedCount > 0 && <Banner icon={BellOff} tone="secondary" message={t('alerts.mute.count', { count: mutedCount })} onPress={openMuteScreen} />}
+      {mutedCount > 0 && (
+        <Banner
+          icon={BellOff}
+          tone="secondary"
+          message={t('alerts.mute.count', { count: mutedCount })}
+          onPress={openMuteScreen}
+        />
+      )}
     </>
   )
 }
 
-function AlertList(): ReactElement {
+interface AlertListProps {
+  groups: readonly AlertGroup[]
+  counts: AlertCounts
+  today: string
+}
+
+function AlertList({ groups, counts, today }: AlertListProps): ReactElement {
+  const { t } = useTranslation()
+  const { limit, growLimit } = useGrowingLimit()
+  const alerts = useLiveQuery(listAlerts, groups, today, limit)
+  const refreshControl = useSyncRefreshControl()
+  if (!alerts) return <Skeleton />
+  return (
+    <GroupedList
+      rows={alerts}
+      getKey={(alert) => alert.id}
+      getGroup={(alert) => alert.group}
+      describeGroup={(group) => ({
+        title: t(`alerts.groups.${group}`),
+        detail: counts[group]?.toLocaleString(),
+      })}
+      renderRow={(alert) => <AlertRow alert={alert} />}
+      onEndReached={growLimit}
+      refreshControl={refreshControl}
+      header={<Notices />}
+      ListEmptyComponent={
+        <EmptyState
+          icon={Bell}
+          title={t('alerts.emptyFilter.title')}
+          message={t('alerts.emptyFilter.message')}
+        />
+      }
+    />
+  )
+}
+
+function FilteredAlerts(): ReactElement {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const today = useToday()
   const filterKey = useLocalSearchParams<{ filter?: string }>().filter
   const filter = FILTERS.find(({ key }) => key === filterKey) ?? DEFAULT_FILTER
-  const { limit, growLimit } = useGrowingLimit()
   const counts = useLiveQuery(countAlerts, ALERT_GROUPS, today)
-  const alerts = useLiveQuery(listAlerts, filter.groups, today, limit)
-  const refreshControl = useSyncRefreshControl()
-  if (!counts || !alerts) return <Skeleton />
+  if (!counts) return <Skeleton />
 
   if (sumAlertCounts(counts, ALERT_GROUPS) === 0) {
     return (
@@ -60,7 +115,12 @@ function AlertList(): ReactElement {
         <View style={tw`gap-3 px-4`}>
           <Notices />
         </View>
-        <EmptyState icon={Bell} title={t('alerts.empty.title')} message={t('alerts.empty.message')} action={{ label: t('alerts.empty.action'), onPress: openDueList }} />
+        <EmptyState
+          icon={Bell}
+          title={t('alerts.empty.title')}
+          message={t('alerts.empty.message')}
+          action={{ label: t('alerts.empty.action'), onPress: openDueList }}
+        />
       </>
     )
   }
@@ -78,18 +138,7 @@ function AlertList(): ReactElement {
           ))}
         </ChipRow>
       </View>
-      <GroupedList
-        key={filter.key}
-        rows={alerts}
-        getKey={(alert) => alert.id}
-        getGroup={(alert) => alert.group}
-        describeGroup={(group) => ({ title: t(`alerts.groups.${group}`), detail: counts[group]?.toLocaleString() })}
-        renderRow={(alert) => <AlertRow alert={alert} />}
-        onEndReached={growLimit}
-        refreshControl={refreshControl}
-        header={<Notices />}
-        ListEmptyComponent={<EmptyState icon={Bell} title={t('alerts.emptyFilter.title')} message={t('alerts.emptyFilter.message')} />}
-      />
+      <AlertList key={filter.key} groups={filter.groups} counts={counts} today={today} />
     </>
   )
 }
@@ -107,7 +156,7 @@ export function AlertsScreen(): ReactElement {
         </>
       }
     >
-      <AlertList />
+      <FilteredAlerts />
     </Screen>
   )
 }

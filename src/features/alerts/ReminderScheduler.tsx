@@ -22,7 +22,11 @@ export function ReminderScheduler(): null {
     const controller = new AbortController()
     const updateReminders = (): void => {
       runExclusively(() =>
-        reconcileReminders(notifications, computeReminderSchedule(summaries, new Date()), controller.signal),
+        reconcileReminders(
+          notifications,
+          computeReminderSchedule(summaries, new Date()),
+          controller.signal,
+        ),
       ).catch(reportCrash)
     }
     updateReminders()

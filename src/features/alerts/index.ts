@@ -1,4 +1,5 @@
 export { AlertsScreen } from './AlertsScreen'
 export { formatDaysUntilDue } from './dueLabels'
 export { useAlertBadgeCount, useReminderPermissionPrompt } from './hooks'
+export { MuteScreen } from './MuteScreen'
 export { ReminderScheduler } from './ReminderScheduler'

@@ -23,28 +23,56 @@ function buildGroupSource(group: AlertGroup, today: string): { sql: string; para
   const { table, dateColumn } = SOURCES[kind]
   return {
     sql: `${table} where ${dateColumn} between ? and ? and ${IS_UNMUTED}`,
-    parameters: [minDays === null ? '' : addCalendarDays(today, minDays), addCalendarDays(today, maxDays)],
+    parameters: [
+      minDays === null ? '' : addCalendarDays(today, minDays),
+      addCalendarDays(today, maxDays),
+    ],
   }
 }
 
 /** Adds the names that an alert shows, and omits a row whose item is not on the device. */
-async function describeRows<Row extends { id: string }>(database: DatabaseReader, kind: AlertKind, rows: Row[]): Promise<(Row & AlertSubject)[]> {
+async function describeRows<Row extends { id: string }>(
+  database: DatabaseReader,
+  kind: AlertKind,
+  rows: Row[],
+): Promise<(Row & AlertSubject)[]> {
   const ids = rows.map((row) => row.id)
   const schedules = kind === 'service' ? await database.listByIds('service_schedules', ids) : []
-  const items = await database.listByIds('items', kind === 'service' ? schedules.map((schedule) => schedule.item_id) : ids)
-  const properties = await database.listByIds('properties', [...new Set(items.map((item) => item.property_id))])
-  const [schedulesById, itemsById, propertiesById] = [indexById(schedules), indexById(items), indexById(properties)]
+  const items = await database.listByIds(
+    'items',
+    kind === 'service' ? schedules.map((schedule) => schedule.item_id) : ids,
+  )
+  const properties = await database.listByIds('properties', [
+    ...new Set(items.map((item) => item.property_id)),
+  ])
+  const [schedulesById, itemsById, propertiesById] = [
+    indexById(schedules),
+    indexById(items),
+    indexById(properties),
+  ]
 
   return rows.flatMap((row) => {
     const schedule = schedulesById.get(row.id)
     const item = itemsById.get(schedule?.item_id ?? row.id)
     const property = item && propertiesById.get(item.property_id)
     if (!item || !property) return []
-    return { ...row, kind, title: schedule?.title ?? null, item_id: item.id, item_name: item.name, property_id: property.id, property_name: property.name }
+    return {
+      ...row,
+      kind,
+      title: schedule?.title ?? null,
+      item_id: item.id,
+      item_name: item.name,
+      property_id: property.id,
+      property_name: property.name,
+    }
   })
 }
 
-export async function countAlerts(database: DatabaseReader, groups: readonly AlertGroup[], today: string): Promise<AlertCounts> {
+export async function countAlerts(
+  database: DatabaseReader,
+  groups: readonly AlertGroup[],
+  today: string,
+): Promise<AlertCounts> {
   const counts: AlertCounts = {}
   for (const group of groups) {
     const { sql, parameters } = buildGroupSource(group, today)
@@ -58,7 +86,12 @@ export function sumAlertCounts(counts: AlertCounts, groups: readonly AlertGroup[
 }
 
 /** The first `limit` alerts, in the order of `groups`. Expired warranties run from the most recent. */
-export async function listAlerts(database: DatabaseReader, groups: readonly AlertGroup[], today: string, limit: number): Promise<Alert[]> {
+export async function listAlerts(
+  database: DatabaseReader,
+  groups: readonly AlertGroup[],
+  today: string,
+  limit: number,
+): Promise<Alert[]> {
   const alerts: Alert[] = []
   for (const group of groups) {
     const { kind } = ALERT_GROUP_RULES[group]
@@ -76,7 +109,10 @@ export async function listAlerts(database: DatabaseReader, groups: readonly Aler
 }
 
 /** One row for each of the nearest due dates, however many items share it. */
-export async function listDueDateSummaries(database: DatabaseReader, today: string): Promise<DueDateSummary[]> {
+export async function listDueDateSummaries(
+  database: DatabaseReader,
+  today: string,
+): Promise<DueDateSummary[]> {
   const summaries = []
   for (const kind of ALERT_KINDS) {
     const { table, dateColumn } = SOURCES[kind]
@@ -92,11 +128,24 @@ export async function listDueDateSummaries(database: DatabaseReader, today: stri
 }
 
 export async function listMutedPropertyIds(database: DatabaseReader): Promise<string[]> {
-  const rows = await database.query<{ id: string }>(`select id from properties where id in (${MUTED_PROPERTY_IDS})`)
+  const rows = await database.query<{ id: string }>(
+    `select id from properties where id in (${MUTED_PROPERTY_IDS})`,
+  )
   return rows.map((row) => row.id)
 }
 
-export function searchProperties(database: DatabaseReader, query: string, limit: number): Promise<Schemas['Property'][]> {
+export async function searchProperties(
+  database: DatabaseReader,
+  query: string,
+  limit: number,
+): Promise<{ properties: Schemas['Property'][]; totalCount: number }> {
   const { sql, parameters } = buildSearchCondition('search_text', query)
-  return database.list('properties', `where ${sql} order by sort_name limit ${limit}`, parameters)
+  return {
+    properties: await database.list(
+      'properties',
+      `where ${sql} order by sort_name limit ${limit}`,
+      parameters,
+    ),
+    totalCount: await database.queryNumber('select count(*) from properties'),
+  }
 }

@@ -1,7 +1,11 @@
 import type { Notifications, ScheduledNotification } from '@/platform/types'
 
 /** Makes the pending notifications equal `schedule`. It stops at the next step after `signal` aborts. */
-export async function reconcileReminders(notifications: Notifications, schedule: ScheduledNotification[], signal: AbortSignal): Promise<void> {
+export async function reconcileReminders(
+  notifications: Notifications,
+  schedule: ScheduledNotification[],
+  signal: AbortSignal,
+): Promise<void> {
   const pendingIds = new Set(await notifications.listScheduledIds())
   const expectedIds = new Set(schedule.map(({ id }) => id))
 

@@ -23,7 +23,10 @@ const LEAD_DAYS: Record<AlertKind, number[]> = {
  */
 export const DUE_DATE_LIMIT = 1 + MAX_PENDING_COUNT + EXPIRING_WITHIN_DAYS
 
-export type AlertSubject = Pick<Schemas['Alert'], 'kind' | 'title' | 'item_id' | 'item_name' | 'property_id' | 'property_name'>
+export type AlertSubject = Pick<
+  Schemas['Alert'],
+  'kind' | 'title' | 'item_id' | 'item_name' | 'property_id' | 'property_name'
+>
 
 /** The `count` warranties or services that share a due date, represented by one of them. */
 export interface DueDateSummary extends AlertSubject {
@@ -42,7 +45,11 @@ function formatHeadline({ kind, leadDays }: Reminder): string {
 }
 
 function formatSubject({ kind, title, item_name, property_name }: Reminder): string {
-  return t(`alerts.reminders.${kind}Subject`, { title: title ?? '', item: item_name, property: property_name })
+  return t(`alerts.reminders.${kind}Subject`, {
+    title: title ?? '',
+    item: item_name,
+    property: property_name,
+  })
 }
 
 function formatLine(reminder: Reminder): string {
@@ -56,19 +63,34 @@ function composeContent(reminders: Reminder[]): Content {
   const count = reminders.reduce((sum, reminder) => sum + reminder.count, 0)
   const onlyReminder = count === 1 ? reminders[0] : undefined
   if (onlyReminder) {
-    return { title: formatHeadline(onlyReminder), body: formatSubject(onlyReminder), path: `/items/${onlyReminder.item_id}` }
+    return {
+      title: formatHeadline(onlyReminder),
+      body: formatSubject(onlyReminder),
+      path: `/items/${onlyReminder.item_id}`,
+    }
   }
   const urgentFirst = [...reminders].sort((first, second) => first.leadDays - second.leadDays)
-  return { title: t('alerts.reminders.combinedTitle', { count }), body: urgentFirst.map(formatLine).join('\n'), path: '/alerts' }
+  return {
+    title: t('alerts.reminders.combinedTitle', { count }),
+    body: urgentFirst.map(formatLine).join('\n'),
+    path: '/alerts',
+  }
 }
 
 /**
  * The notifications that should be pending at `now`: one for each of the nearest days that have a
  * reminder. An id derives from the time and the content, so any change yields a new id.
  */
-export function computeReminderSchedule(summaries: DueDateSummary[], now: Date): ScheduledNotification[] {
-  const reminders = summaries.flatMap((summary) => LEAD_DAYS[summary.kind].map((leadDays) => ({ ...summary, leadDays })))
-  const remindersByDay = groupBy(reminders, ({ due_date, leadDays }) => addCalendarDays(due_date, -leadDays))
+export function computeReminderSchedule(
+  summaries: DueDateSummary[],
+  now: Date,
+): ScheduledNotification[] {
+  const reminders = summaries.flatMap((summary) =>
+    LEAD_DAYS[summary.kind].map((leadDays) => ({ ...summary, leadDays })),
+  )
+  const remindersByDay = groupBy(reminders, ({ due_date, leadDays }) =>
+    addCalendarDays(due_date, -leadDays),
+  )
   return [...remindersByDay]
     .map(([day, dayReminders]) => ({ date: parseISO(`${day}T${DELIVERY_TIME}`), dayReminders }))
     .filter(({ date }) => date > now)
@@ -76,6 +98,9 @@ export function computeReminderSchedule(summaries: DueDateSummary[], now: Date):
     .slice(0, MAX_PENDING_COUNT)
     .map(({ date, dayReminders }) => {
       const notification = { ...composeContent(dayReminders), date }
-      return { ...notification, id: createNameBasedId(JSON.stringify(notification), createNameBasedId.URL) }
+      return {
+        ...notification,
+        id: createNameBasedId(JSON.stringify(notification), createNameBasedId.URL),
+      }
     })
 }

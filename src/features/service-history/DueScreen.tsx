@@ -32,7 +32,8 @@ export function DueScreen(): ReactElement {
     if (itemId) router.push(`/services/schedules/new?itemId=${itemId}`)
   }
   const addAction = chooseItemId && { label: t('services.addSchedule'), onPress: addSchedule }
-  const getPeriodLabel = (period: DuePeriod): string => t(`services.due.${period}`, { dayCount: SERVICE_ALERT_DAYS })
+  const getPeriodLabel = (period: DuePeriod): string =>
+    t(`services.due.${period}`, { dayCount: SERVICE_ALERT_DAYS })
 
   if (!entries || !counts) {
     return (
@@ -44,24 +45,43 @@ export function DueScreen(): ReactElement {
   if (entries.length === 0) {
     return (
       <Screen title={t('services.due.title')}>
-        <EmptyState icon={CalendarSync} title={t('services.due.emptyTitle')} message={t('services.due.emptyMessage')} action={addAction && { ...addAction, isAdd: true }} />
+        <EmptyState
+          icon={CalendarSync}
+          title={t('services.due.emptyTitle')}
+          message={t('services.due.emptyMessage')}
+          action={addAction && { ...addAction, isAdd: true }}
+        />
       </Screen>
     )
   }
   return (
-    <Screen title={t('services.due.title')} footer={addAction && <Button icon={Plus} {...addAction} />}>
+    <Screen
+      title={t('services.due.title')}
+      footer={addAction && <Button icon={Plus} {...addAction} />}
+    >
       <GroupedList
         rows={entries}
         getKey={({ row }) => row.id}
         getGroup={({ row }) => getDuePeriod(row.next_due_date, today)}
         describeGroup={(period) => ({ title: getPeriodLabel(period) })}
-        renderRow={({ row, item, property }) => <ScheduleRow schedule={row} today={today} context={joinDetails(item.name, property.name)} />}
+        renderRow={({ row, item, property }) => (
+          <ScheduleRow
+            schedule={row}
+            today={today}
+            context={joinDetails(item.name, property.name)}
+          />
+        )}
         onEndReached={growLimit}
         refreshControl={refreshControl}
         header={
           <Card isHighlighted style={tw`flex-row gap-3`}>
             {DUE_PERIODS.map((period) => (
-              <Stat key={period} value={counts[period].toLocaleString()} label={getPeriodLabel(period)} color={counts[period] > 0 ? DUE_PERIOD_TONES[period] : 'secondary'} />
+              <Stat
+                key={period}
+                value={counts[period].toLocaleString()}
+                label={getPeriodLabel(period)}
+                color={counts[period] > 0 ? DUE_PERIOD_TONES[period] : 'secondary'}
+              />
             ))}
           </Card>
         }

@@ -6,5 +6,13 @@ import { joinDetails } from './labels'
 import type { Item, Property } from './types'
 
 export function ItemLinkRow({ item, property }: { item: Item; property: Property }): ReactElement {
-  return <Row icon={Package} title={item.name} subtitle={joinDetails(property.name, item.room)} hasChevron onPress={() => router.navigate(`/items/${item.id}`)} />
+  return (
+    <Row
+      icon={Package}
+      title={item.name}
+      subtitle={joinDetails(property.name, item.room)}
+      hasChevron
+      onPress={() => router.navigate(`/items/${item.id}`)}
+    />
+  )
 }

@@ -28,7 +28,9 @@ export function ItemServiceSection({ item }: { item: Item }): ReactElement | nul
   const total = formatTotals(sumCosts(records))
   const repairs = records.filter((record) => record.type === 'repair')
   const timelineLabel =
-    records.length > MAX_RECORD_ROW_COUNT ? t('services.item.seeAll', { count: records.length }) : t('services.item.seeTimeline')
+    records.length > MAX_RECORD_ROW_COUNT
+      ? t('services.item.seeAll', { count: records.length })
+      : t('services.item.seeTimeline')
 
   return (
     <>
@@ -42,7 +44,10 @@ export function ItemServiceSection({ item }: { item: Item }): ReactElement | nul
           </RowGroup>
         </>
       )}
-      <SectionHeader title={t('services.history')} detail={total && t('services.item.total', { amount: total })} />
+      <SectionHeader
+        title={t('services.history')}
+        detail={total && t('services.item.total', { amount: total })}
+      />
       {records.length === 0 ? (
         <Card>
           <Text color="secondary">{t('services.item.empty')}</Text>
@@ -52,12 +57,23 @@ export function ItemServiceSection({ item }: { item: Item }): ReactElement | nul
           {records.slice(0, MAX_RECORD_ROW_COUNT).map((record) => (
             <RecordRow key={record.id} record={record} item={item} />
           ))}
-          <Button variant="plain" isCompact label={timelineLabel} onPress={() => router.push(`/services?itemId=${item.id}`)} />
+          <Button
+            variant="plain"
+            isCompact
+            label={timelineLabel}
+            onPress={() => router.push(`/services?itemId=${item.id}`)}
+          />
         </RowGroup>
       )}
       {repairs.length > 0 && <RepairCostCard item={item} repairs={repairs} />}
       {canEditRecords(property) && (
-        <Button variant="plain" isCompact icon={CalendarSync} label={t('services.addSchedule')} onPress={() => router.push(`/services/schedules/new?itemId=${item.id}`)} />
+        <Button
+          variant="plain"
+          isCompact
+          icon={CalendarSync}
+          label={t('services.addSchedule')}
+          onPress={() => router.push(`/services/schedules/new?itemId=${item.id}`)}
+        />
       )}
     </>
   )

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { foldText } from '@domain/text'
@@ -9,29 +10,50 @@ import { listProviders } from './queries'
 
 const MAX_SUGGESTION_COUNT = 6
 
-interface ProviderFieldProps {
+interface ProviderFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>
+  name: FieldPath<Values>
   label: string
   itemId: string
-  value: string
-  error?: string
-  onChange: (value: string) => void
 }
 
-export function ProviderField({ label, itemId, value, error, onChange }: ProviderFieldProps): ReactElement {
+export function ProviderField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  itemId,
+}: ProviderFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name })
   const { t } = useTranslation()
   const { tw } = useTheme()
   const query = foldText(value).trim()
   const suggestions = (useLiveQuery(listProviders, itemId) ?? [])
-    .filter(({ key, name }) => key.includes(query) && name !== value)
+    .filter((provider) => provider.key.includes(query) && provider.name !== value)
     .slice(0, MAX_SUGGESTION_COUNT)
 
   return (
     <View style={tw`gap-1`}>
-      <TextField label={label} placeholder={t('services.form.providerPlaceholder')} value={value} onChangeText={onChange} error={error} autoCapitalize="words" autoCorrect={false} returnKeyType="done" />
+      <TextField
+        label={label}
+        placeholder={t('services.form.providerPlaceholder')}
+        value={value}
+        onChangeText={onChange}
+        error={fieldState.error?.message}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
       {suggestions.length > 0 && (
         <ChipRow isScrollable>
-          {suggestions.map(({ key, name }) => (
-            <ChoiceChip key={key} label={name} onPress={() => onChange(name)} />
+          {suggestions.map((provider) => (
+            <ChoiceChip
+              key={provider.key}
+              label={provider.name}
+              onPress={() => onChange(provider.name)}
+            />
           ))}
         </ChipRow>
       )}

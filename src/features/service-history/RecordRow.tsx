@@ -29,8 +29,12 @@ export function RecordRow({ record, item, context }: RecordRowProps): ReactEleme
       subtitle={context ? `${context}\n${details}` : details}
       trailing={
         <View style={tw`items-end gap-1`}>
-          {record.cost !== null && <Text variant="mono">{formatMoney(record.cost, record.currency)}</Text>}
-          {getRepairCover(item, record) === 'inside' && <StatusChip label={t('services.inWarranty')} tone="success" />}
+          {record.cost !== null && (
+            <Text variant="mono">{formatMoney(record.cost, record.currency)}</Text>
+          )}
+          {getRepairCover(item, record) === 'inside' && (
+            <StatusChip label={t('services.inWarranty')} tone="success" />
+          )}
         </View>
       }
       onPress={() => router.push(`/services/${record.id}`)}

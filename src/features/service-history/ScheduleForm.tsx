@@ -3,7 +3,17 @@ import { useState, type ReactElement } from 'react'
 import { Controller, useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { getNextDueDate } from '@domain/serviceSchedules'
-import { Button, ChoiceField, DateField, FormTextField, goBack, ScrollScreen, Text, TextField, useDiscardGuard } from '@/components/ui'
+import {
+  Button,
+  ChoiceField,
+  DateField,
+  FormTextField,
+  goBack,
+  ScrollScreen,
+  Text,
+  TextField,
+  useDiscardGuard,
+} from '@/components/ui'
 import { useReminderPermissionPrompt } from '@/features/alerts'
 import { getToday } from '@/lib/dates'
 import { findDueDateError, scheduleFormSchema } from './formSchemas'
@@ -23,7 +33,10 @@ interface IntervalFieldProps {
 
 function IntervalField({ value, error, onChange }: IntervalFieldProps): ReactElement {
   const { t } = useTranslation()
-  const presets = PRESET_INTERVALS.map((months) => ({ value: String(months), label: formatInterval(months) }))
+  const presets = PRESET_INTERVALS.map((months) => ({
+    value: String(months),
+    label: formatInterval(months),
+  }))
   const [isCustom, setIsCustom] = useState(!presets.some((preset) => preset.value === value))
   return (
     <>
@@ -36,7 +49,17 @@ function IntervalField({ value, error, onChange }: IntervalFieldProps): ReactEle
           if (choice !== 'custom') onChange(choice)
         }}
       />
-      {isCustom && <TextField label={t('services.schedule.intervalMonths')} value={value} onChangeText={onChange} error={error} inputMode="numeric" isFigure selectTextOnFocus />}
+      {isCustom && (
+        <TextField
+          label={t('services.schedule.intervalMonths')}
+          value={value}
+          onChangeText={onChange}
+          error={error}
+          inputMode="numeric"
+          isFigure
+          selectTextOnFocus
+        />
+      )}
     </>
   )
 }
@@ -48,7 +71,12 @@ interface ScheduleFormProps {
   onSave: (fields: ScheduleFields) => Promise<unknown>
 }
 
-export function ScheduleForm({ services: { item, property }, schedule, lastServiceDate = null, onSave }: ScheduleFormProps): ReactElement {
+export function ScheduleForm({
+  services: { item, property },
+  schedule,
+  lastServiceDate = null,
+  onSave,
+}: ScheduleFormProps): ReactElement {
   const { t } = useTranslation()
   const promptForPermission = useReminderPermissionPrompt()
   const { control, handleSubmit, setError, formState } = useForm({
@@ -67,7 +95,10 @@ export function ScheduleForm({ services: { item, property }, schedule, lastServi
   function getDisplayedDueDate(earliestDueDate: string): string {
     const interval = scheduleFormSchema.shape.interval_months.safeParse(intervalText)
     if (earliestDueDate !== schedule?.earliest_due_date || !interval.success) return earliestDueDate
-    return getNextDueDate({ earliest_due_date: earliestDueDate, interval_months: interval.data }, lastServiceDate)
+    return getNextDueDate(
+      { earliest_due_date: earliestDueDate, interval_months: interval.data },
+      lastServiceDate,
+    )
   }
 
   const submitForm = handleSubmit(async (fields) => {
@@ -81,21 +112,48 @@ export function ScheduleForm({ services: { item, property }, schedule, lastServi
   })
 
   return (
-    <ScrollScreen title={t(schedule ? 'services.schedule.editTitle' : 'services.schedule.newTitle')} footer={<Button label={t('services.schedule.save')} onPress={submitForm} />}>
+    <ScrollScreen
+      title={t(schedule ? 'services.schedule.editTitle' : 'services.schedule.newTitle')}
+      footer={<Button label={t('services.schedule.save')} onPress={submitForm} />}
+    >
       <Text variant="detail">{joinDetails(item.name, property.name)}</Text>
-      <FormTextField control={control} name="title" label={t('common.name')} placeholder={t('services.schedule.namePlaceholder')} autoFocus={!schedule} returnKeyType="done" />
-      <Controller control={control} name="interval_months" render={({ field, fieldState }) => <IntervalField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('common.name')}
+        placeholder={t('services.schedule.namePlaceholder')}
+        autoFocus={!schedule}
+        returnKeyType="done"
+      />
       <Controller
         control={control}
-        name="earliest_due_date"
+        name="interval_months"
         render={({ field, fieldState }) => (
-          <DateField label={t('services.schedule.nextDue')} hint={t('services.schedule.nextDueHint')} value={getDisplayedDueDate(field.value)} onChange={field.onChange} error={fieldState.error?.message} />
+          <IntervalField
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
         )}
       />
       <Controller
         control={control}
+        name="earliest_due_date"
+        render={({ field, fieldState }) => (
+          <DateField
+            label={t('services.schedule.nextDue')}
+            hint={t('services.schedule.nextDueHint')}
+            value={getDisplayedDueDate(field.value)}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <ProviderField
+        control={control}
         name="provider"
-        render={({ field, fieldState }) => <ProviderField label={t('services.schedule.usualProvider')} itemId={item.id} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />}
+        label={t('services.schedule.usualProvider')}
+        itemId={item.id}
       />
     </ScrollScreen>
   )

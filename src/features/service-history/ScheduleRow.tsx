@@ -28,7 +28,11 @@ export function ScheduleRow({ schedule, today, context }: ScheduleRowProps): Rea
       tone={tone}
       title={schedule.title}
       subtitle={context ? `${context}\n${details}` : details}
-      trailing={period !== 'later' && <StatusChip label={formatDaysUntilDue(countDaysBetween(today, dueDate))} tone={tone} />}
+      trailing={
+        period !== 'later' && (
+          <StatusChip label={formatDaysUntilDue(countDaysBetween(today, dueDate))} tone={tone} />
+        )
+      }
       hasChevron={period === 'later'}
       onPress={() => router.push(`/services/schedules/${schedule.id}`)}
     />

@@ -4,7 +4,18 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { countDaysBetween } from '@domain/calendarDates'
-import { Button, Card, RecordFallbackScreen, RowGroup, ScrollScreen, SectionHeader, StatusChip, Text, UpdatedAt, ValueRow } from '@/components/ui'
+import {
+  Button,
+  Card,
+  RecordFallbackScreen,
+  RowGroup,
+  ScrollScreen,
+  SectionHeader,
+  StatusChip,
+  Text,
+  UpdatedAt,
+  ValueRow,
+} from '@/components/ui'
 import { formatDaysUntilDue } from '@/features/alerts'
 import { formatDate } from '@/lib/dates'
 import { formatTotals } from '@/lib/money'
@@ -29,7 +40,10 @@ function NextDueCard({ dueDate }: { dueDate: string }): ReactElement {
     <Card isHighlighted style={tw`gap-1`}>
       <View style={tw`flex-row items-center justify-between gap-3`}>
         <Text variant="overline">{t('services.schedule.nextDue')}</Text>
-        <StatusChip label={formatDaysUntilDue(countDaysBetween(today, dueDate))} tone={DUE_PERIOD_TONES[getDuePeriod(dueDate, today)]} />
+        <StatusChip
+          label={formatDaysUntilDue(countDaysBetween(today, dueDate))}
+          tone={DUE_PERIOD_TONES[getDuePeriod(dueDate, today)]}
+        />
       </View>
       <Text variant="figure">{formatDate(dueDate)}</Text>
     </Card>
@@ -48,21 +62,43 @@ export function ScheduleScreen(): ReactElement {
   return (
     <ScrollScreen
       actions={
-        canEdit && <EditActions subject="schedule" onEdit={() => router.push(`/services/schedules/${schedule.id}/edit`)} onDelete={() => deleteSchedule(account, schedule)} />
+        canEdit && (
+          <EditActions
+            subject="schedule"
+            onEdit={() => router.push(`/services/schedules/${schedule.id}/edit`)}
+            onDelete={() => deleteSchedule(account, schedule)}
+          />
+        )
       }
       footer={
-        canEdit && <Button icon={Check} label={t('services.schedule.log')} onPress={() => router.push(`/services/new?itemId=${item.id}&scheduleId=${schedule.id}`)} />
+        canEdit && (
+          <Button
+            icon={Check}
+            label={t('services.schedule.log')}
+            onPress={() => router.push(`/services/new?itemId=${item.id}&scheduleId=${schedule.id}`)}
+          />
+        )
       }
     >
       <View>
-        <Text variant="title" role="heading">{schedule.title}</Text>
+        <Text variant="title" role="heading">
+          {schedule.title}
+        </Text>
         <Text variant="detail">{t('services.schedule.title')}</Text>
       </View>
       <NextDueCard dueDate={schedule.next_due_date} />
       <RowGroup>
-        <ValueRow label={t('services.schedule.repeats')} value={formatInterval(schedule.interval_months)} />
-        <ValueRow label={t('services.schedule.lastDone')} value={lastRecord ? formatDate(lastRecord.date) : t('services.schedule.neverDone')} />
-        {!!schedule.provider && <ValueRow label={t('services.schedule.usualProvider')} value={schedule.provider} />}
+        <ValueRow
+          label={t('services.schedule.repeats')}
+          value={formatInterval(schedule.interval_months)}
+        />
+        <ValueRow
+          label={t('services.schedule.lastDone')}
+          value={lastRecord ? formatDate(lastRecord.date) : t('services.schedule.neverDone')}
+        />
+        {!!schedule.provider && (
+          <ValueRow label={t('services.schedule.usualProvider')} value={schedule.provider} />
+        )}
       </RowGroup>
       <RowGroup>
         <ItemLinkRow item={item} property={property} />

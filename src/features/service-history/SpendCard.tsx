@@ -8,12 +8,19 @@ import { joinDetails } from './labels'
 import { sumByCurrency, type MonthlySpend } from './spend'
 import { SpendChart } from './SpendChart'
 
-export function SpendCard({ scopeName, spend }: { scopeName: string; spend: MonthlySpend[] }): ReactElement {
+export function SpendCard({
+  scopeName,
+  spend,
+}: {
+  scopeName: string
+  spend: MonthlySpend[]
+}): ReactElement {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const [chosenCurrency, setChosenCurrency] = useState<string>()
   const totals = sumByCurrency(spend)
-  const chartCurrency = (totals.find(({ currency }) => currency === chosenCurrency) ?? totals[0])?.currency
+  const chartCurrency = (totals.find(({ currency }) => currency === chosenCurrency) ?? totals[0])
+    ?.currency
   const recordCount = spend.reduce((sum, row) => sum + row.recordCount, 0)
 
   return (
@@ -27,18 +34,29 @@ export function SpendCard({ scopeName, spend }: { scopeName: string; spend: Mont
           ))}
           {totals.length === 0 && <Text variant="heading">{t('services.timeline.noCosts')}</Text>}
         </View>
-        <Text variant="detail">{joinDetails(t('services.timeline.recordCount', { count: recordCount }), scopeName)}</Text>
+        <Text variant="detail">
+          {joinDetails(t('services.timeline.recordCount', { count: recordCount }), scopeName)}
+        </Text>
       </View>
       {!!chartCurrency && (
         <>
           <Divider />
-          <SpendChart key={chartCurrency} currency={chartCurrency} spend={spend.filter((row) => row.currency === chartCurrency && row.hundredths > 0)} />
+          <SpendChart
+            key={chartCurrency}
+            currency={chartCurrency}
+            spend={spend.filter((row) => row.currency === chartCurrency && row.hundredths > 0)}
+          />
         </>
       )}
       {totals.length > 1 && (
         <ChipRow>
           {totals.map(({ currency }) => (
-            <ChoiceChip key={currency} label={currency} isSelected={currency === chartCurrency} onPress={() => setChosenCurrency(currency)} />
+            <ChoiceChip
+              key={currency}
+              label={currency}
+              isSelected={currency === chartCurrency}
+              onPress={() => setChosenCurrency(currency)}
+            />
           ))}
         </ChipRow>
       )}

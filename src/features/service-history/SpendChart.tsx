@@ -10,7 +10,13 @@ import { formatDate } from '@/lib/dates'
 import { formatMoney } from '@/lib/money'
 import { useTheme } from '@/theme'
 import { SERVICE_TYPE_COLORS } from './appearance'
-import { CHART_MONTH_COUNT, getAxisMaximum, listChartMonths, sumHundredths, type MonthlySpend } from './spend'
+import {
+  CHART_MONTH_COUNT,
+  getAxisMaximum,
+  listChartMonths,
+  sumHundredths,
+  type MonthlySpend,
+} from './spend'
 
 const PLOT_HEIGHT = 96
 const MIN_SEGMENT_HEIGHT = 2
@@ -31,11 +37,17 @@ function MonthBar({ month, spend, currency, axisMaximum }: MonthBarProps): React
   const label = `${formatDate(month, 'monthAndYear')}: ${formatMoney(sumHundredths(spend) / 100, currency, true)}`
   return (
     <View accessible role="img" aria-label={label} style={tw`flex-1 items-center gap-1`}>
-      <View style={[tw`w-full items-center justify-end border-b border-outline`, { height: PLOT_HEIGHT }]}>
+      <View
+        style={[
+          tw`w-full items-center justify-end border-b border-outline`,
+          { height: PLOT_HEIGHT },
+        ]}
+      >
         <View style={tw`w-2/3 flex-col-reverse overflow-hidden rounded-t`}>
           {SERVICE_TYPES.map((type) => {
             const hundredths = sumHundredths(spend.filter((row) => row.type === type))
-            const height = hundredths && Math.max((hundredths / axisMaximum) * PLOT_HEIGHT, MIN_SEGMENT_HEIGHT)
+            const height =
+              hundredths && Math.max((hundredths / axisMaximum) * PLOT_HEIGHT, MIN_SEGMENT_HEIGHT)
             return <View key={type} style={[tw`bg-${SERVICE_TYPE_COLORS[type]}`, { height }]} />
           })}
         </View>
@@ -86,11 +98,24 @@ export function SpendChart({ spend, currency }: SpendChartProps): ReactElement |
         <View style={tw`flex-1`}>
           <Text variant="overline">{t('services.timeline.chartTitle')}</Text>
           <Text variant="label">
-            {t('services.timeline.range', { start: formatDate(firstMonth, 'monthAndYear'), end: formatDate(lastMonth, 'monthAndYear') })}
+            {t('services.timeline.range', {
+              start: formatDate(firstMonth, 'monthAndYear'),
+              end: formatDate(lastMonth, 'monthAndYear'),
+            })}
           </Text>
         </View>
-        <IconButton icon={ChevronLeft} label={t('services.timeline.earlier')} isDisabled={firstMonth <= earliestMonth} onPress={() => setPageIndex(pageIndex + 1)} />
-        <IconButton icon={ChevronRight} label={t('services.timeline.later')} isDisabled={pageIndex === 0} onPress={() => setPageIndex(pageIndex - 1)} />
+        <IconButton
+          icon={ChevronLeft}
+          label={t('services.timeline.earlier')}
+          isDisabled={firstMonth <= earliestMonth}
+          onPress={() => setPageIndex(pageIndex + 1)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label={t('services.timeline.later')}
+          isDisabled={pageIndex === 0}
+          onPress={() => setPageIndex(pageIndex - 1)}
+        />
       </View>
       <View>
         <View style={tw`border-b border-outline`}>

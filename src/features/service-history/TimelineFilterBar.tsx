@@ -19,14 +19,34 @@ export interface FilterSelection {
   group: Option<string> | null
 }
 
-export const EMPTY_SELECTION: FilterSelection = { range: null, type: null, provider: null, group: null }
+export const EMPTY_SELECTION: FilterSelection = {
+  range: null,
+  type: null,
+  provider: null,
+  group: null,
+}
 
-export function toTimelineFilter(scope: TimelineScope, { range, type, provider, group }: FilterSelection): TimelineFilter {
-  return { ...scope, startDate: range?.startDate, endDate: range?.endDate, type: type?.value, providerKey: provider?.value, groupId: group?.value }
+export function toTimelineFilter(
+  scope: TimelineScope,
+  { range, type, provider, group }: FilterSelection,
+): TimelineFilter {
+  return {
+    ...scope,
+    startDate: range?.startDate,
+    endDate: range?.endDate,
+    type: type?.value,
+    providerKey: provider?.value,
+    groupId: group?.value,
+  }
 }
 
 /** Resolves to null for `allLabel`, and to `current` when dismissed. */
-async function chooseFilterOption<Value>(title: string, allLabel: string, options: Option<Value>[], current: Option<Value> | null): Promise<Option<Value> | null> {
+async function chooseFilterOption<Value>(
+  title: string,
+  allLabel: string,
+  options: Option<Value>[],
+  current: Option<Value> | null,
+): Promise<Option<Value> | null> {
   const value = await chooseOption<Value | null>({
     title,
     options: [{ value: null, label: allLabel }, ...options],
@@ -41,7 +61,11 @@ interface TimelineFilterBarProps {
   onChange: (selection: FilterSelection) => void
 }
 
-export function TimelineFilterBar({ scope, selection, onChange }: TimelineFilterBarProps): ReactElement {
+export function TimelineFilterBar({
+  scope,
+  selection,
+  onChange,
+}: TimelineFilterBarProps): ReactElement {
   const { t } = useTranslation()
   const { database } = useAccount()
   const groups = useLiveQuery(listGroups) ?? []
@@ -53,27 +77,77 @@ export function TimelineFilterBar({ scope, selection, onChange }: TimelineFilter
   }
 
   async function changeType(): Promise<void> {
-    const options = SERVICE_TYPES.map((value) => ({ value, label: t(`services.typeTotals.${value}`) }))
-    onChange({ ...selection, type: await chooseFilterOption(t('services.fields.type'), t('services.filters.allTypes'), options, type) })
+    const options = SERVICE_TYPES.map((value) => ({
+      value,
+      label: t(`services.typeTotals.${value}`),
+    }))
+    onChange({
+      ...selection,
+      type: await chooseFilterOption(
+        t('services.fields.type'),
+        t('services.filters.allTypes'),
+        options,
+        type,
+      ),
+    })
   }
 
   async function changeProvider(): Promise<void> {
-    const options = (await listTimelineProviders(database, scope)).map(({ key, name }) => ({ value: key, label: name }))
-    onChange({ ...selection, provider: await chooseFilterOption(t('services.fields.provider'), t('services.filters.allProviders'), options, provider) })
+    const options = (await listTimelineProviders(database, scope)).map(({ key, name }) => ({
+      value: key,
+      label: name,
+    }))
+    onChange({
+      ...selection,
+      provider: await chooseFilterOption(
+        t('services.fields.provider'),
+        t('services.filters.allProviders'),
+        options,
+        provider,
+      ),
+    })
   }
 
   async function changeGroup(): Promise<void> {
     const options = groups.map(({ id, name }) => ({ value: id, label: name }))
-    onChange({ ...selection, group: await chooseFilterOption(t('services.filters.group'), t('services.filters.allGroups'), options, group) })
+    onChange({
+      ...selection,
+      group: await chooseFilterOption(
+        t('services.filters.group'),
+        t('services.filters.allGroups'),
+        options,
+        group,
+      ),
+    })
   }
 
   return (
     <ChipRow isScrollable>
-      <ChoiceChip icon={CalendarRange} label={range?.label ?? t('services.filters.dates')} isSelected={!!range} onPress={changeRange} />
-      <ChoiceChip icon={Wrench} label={type?.label ?? t('services.fields.type')} isSelected={!!type} onPress={changeType} />
-      <ChoiceChip icon={HardHat} label={provider?.label ?? t('services.fields.provider')} isSelected={!!provider} onPress={changeProvider} />
+      <ChoiceChip
+        icon={CalendarRange}
+        label={range?.label ?? t('services.filters.dates')}
+        isSelected={!!range}
+        onPress={changeRange}
+      />
+      <ChoiceChip
+        icon={Wrench}
+        label={type?.label ?? t('services.fields.type')}
+        isSelected={!!type}
+        onPress={changeType}
+      />
+      <ChoiceChip
+        icon={HardHat}
+        label={provider?.label ?? t('services.fields.provider')}
+        isSelected={!!provider}
+        onPress={changeProvider}
+      />
       {groups.length > 0 && !scope.propertyId && !scope.itemId && (
-        <ChoiceChip icon={Layers} label={group?.label ?? t('services.filters.group')} isSelected={!!group} onPress={changeGroup} />
+        <ChoiceChip
+          icon={Layers}
+          label={group?.label ?? t('services.filters.group')}
+          isSelected={!!group}
+          onPress={changeGroup}
+        />
       )}
     </ChipRow>
   )

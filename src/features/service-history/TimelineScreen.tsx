@@ -6,7 +6,15 @@ import Wrench from 'lucide-react-native/icons/wrench'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Button, EmptyState, GroupedList, IconButton, MissingScreen, Screen, Skeleton } from '@/components/ui'
+import {
+  Button,
+  EmptyState,
+  GroupedList,
+  IconButton,
+  MissingScreen,
+  Screen,
+  Skeleton,
+} from '@/components/ui'
 import { useSyncRefreshControl } from '@/features/sync-status'
 import { formatDate } from '@/lib/dates'
 import { formatTotals } from '@/lib/money'
@@ -16,8 +24,18 @@ import { joinDetails } from './labels'
 import { RecordRow } from './RecordRow'
 import { getMonth, sumByCurrency } from './spend'
 import { SpendCard } from './SpendCard'
-import { EMPTY_SELECTION, TimelineFilterBar, toTimelineFilter, type TimelineScope } from './TimelineFilterBar'
-import { hasTimelineRecords, listMonthlySpend, listTimeline, type TimelineFilter } from './timelineQueries'
+import {
+  EMPTY_SELECTION,
+  TimelineFilterBar,
+  toTimelineFilter,
+  type TimelineScope,
+} from './TimelineFilterBar'
+import {
+  hasTimelineRecords,
+  listMonthlySpend,
+  listTimeline,
+  type TimelineFilter,
+} from './timelineQueries'
 import { useItemChooser } from './useItemChooser'
 
 interface TimelineListProps {
@@ -35,7 +53,11 @@ function TimelineList({ filter, scopeName, onClearFilters }: TimelineListProps):
   if (!entries || !spend) return <Skeleton />
   if (entries.length === 0) {
     return (
-      <EmptyState icon={SearchX} title={t('services.timeline.noMatchesTitle')} message={t('services.timeline.noMatchesMessage')}>
+      <EmptyState
+        icon={SearchX}
+        title={t('services.timeline.noMatchesTitle')}
+        message={t('services.timeline.noMatchesMessage')}
+      >
         <Button variant="secondary" label={t('services.filters.clear')} onPress={onClearFilters} />
       </EmptyState>
     )
@@ -51,7 +73,13 @@ function TimelineList({ filter, scopeName, onClearFilters }: TimelineListProps):
         detail: formatTotals(sumByCurrency(spend.filter((row) => row.month === month))),
       })}
       renderRow={({ row, item, property }) => (
-        <RecordRow record={row} item={item} context={filter.itemId ? undefined : joinDetails(item.name, !filter.propertyId && property.name)} />
+        <RecordRow
+          record={row}
+          item={item}
+          context={
+            filter.itemId ? undefined : joinDetails(item.name, !filter.propertyId && property.name)
+          }
+        />
       )}
       onEndReached={growLimit}
       refreshControl={refreshControl}
@@ -60,7 +88,13 @@ function TimelineList({ filter, scopeName, onClearFilters }: TimelineListProps):
   )
 }
 
-function FilteredTimeline({ scope, scopeName }: { scope: TimelineScope; scopeName: string }): ReactElement {
+function FilteredTimeline({
+  scope,
+  scopeName,
+}: {
+  scope: TimelineScope
+  scopeName: string
+}): ReactElement {
   const { tw } = useTheme()
   const [selection, setSelection] = useState(EMPTY_SELECTION)
   const filter = toTimelineFilter(scope, selection)
@@ -69,7 +103,12 @@ function FilteredTimeline({ scope, scopeName }: { scope: TimelineScope; scopeNam
       <View style={tw`px-4 pb-1`}>
         <TimelineFilterBar scope={scope} selection={selection} onChange={setSelection} />
       </View>
-      <TimelineList key={JSON.stringify(filter)} filter={filter} scopeName={scopeName} onClearFilters={() => setSelection(EMPTY_SELECTION)} />
+      <TimelineList
+        key={JSON.stringify(filter)}
+        filter={filter}
+        scopeName={scopeName}
+        onClearFilters={() => setSelection(EMPTY_SELECTION)}
+      />
     </>
   )
 }
@@ -88,20 +127,33 @@ export function TimelineScreen(): ReactElement {
     const chosenId = itemId ?? (await chooseItemId?.())
     if (chosenId) router.push(`/services/new?itemId=${chosenId}`)
   }
-  const openDueList = (): void => router.push({ pathname: '/services/due', params: property ? { propertyId: property.id } : {} })
+  const openDueList = (): void =>
+    router.push({ pathname: '/services/due', params: property ? { propertyId: property.id } : {} })
   const addAction = chooseItemId && { label: t('services.addRecord'), onPress: addRecord }
 
   return (
     <Screen
       title={t('services.history')}
-      actions={<IconButton icon={CalendarClock} label={t('services.due.title')} onPress={openDueList} />}
+      actions={
+        <IconButton icon={CalendarClock} label={t('services.due.title')} onPress={openDueList} />
+      }
       footer={hasRecords && addAction && <Button icon={Plus} {...addAction} />}
     >
       {hasRecords === undefined && <Skeleton />}
       {hasRecords === false && (
-        <EmptyState icon={Wrench} title={t('services.timeline.emptyTitle')} message={t('services.timeline.emptyMessage')} action={addAction && { ...addAction, isAdd: true }} />
+        <EmptyState
+          icon={Wrench}
+          title={t('services.timeline.emptyTitle')}
+          message={t('services.timeline.emptyMessage')}
+          action={addAction && { ...addAction, isAdd: true }}
+        />
       )}
-      {hasRecords && <FilteredTimeline scope={scope} scopeName={item?.name ?? property?.name ?? t('services.timeline.allProperties')} />}
+      {hasRecords && (
+        <FilteredTimeline
+          scope={scope}
+          scopeName={item?.name ?? property?.name ?? t('services.timeline.allProperties')}
+        />
+      )}
     </Screen>
   )
 }

@@ -18,4 +18,8 @@ export const SERVICE_TYPE_COLORS: Record<ServiceType, ColorName> = {
   install: 'secondary',
 }
 
-export const DUE_PERIOD_TONES: Record<DuePeriod, Tone> = { overdue: 'danger', soon: 'warning', later: 'accent' }
+export const DUE_PERIOD_TONES: Record<DuePeriod, Tone> = {
+  overdue: 'danger',
+  soon: 'warning',
+  later: 'accent',
+}

@@ -8,12 +8,20 @@ export type DueCounts = Record<DuePeriod, number>
 // The unary plus keeps SQLite on the date index, so that a page stops after `limit` rows.
 const IS_IN_SCOPE = '+scope_id in (select id from properties where id = coalesce(?, id))'
 
-export async function listSchedules(database: DatabaseReader, propertyId: string | null, limit: number): Promise<ItemEntry<ServiceSchedule>[]> {
+export async function listSchedules(
+  database: DatabaseReader,
+  propertyId: string | null,
+  limit: number,
+): Promise<ItemEntry<ServiceSchedule>[]> {
   const clauses = `where ${IS_IN_SCOPE} order by next_due_date, id limit ${limit}`
   return joinItems(database, await database.list('service_schedules', clauses, [propertyId]))
 }
 
-export async function countSchedules(database: DatabaseReader, propertyId: string | null, today: string): Promise<DueCounts> {
+export async function countSchedules(
+  database: DatabaseReader,
+  propertyId: string | null,
+  today: string,
+): Promise<DueCounts> {
   const rows = await database.query<{ dueDate: string; rowCount: number }>(
     `select next_due_date as dueDate, count(*) as rowCount
     from service_schedules where ${IS_IN_SCOPE} group by next_due_date`,

@@ -3,6 +3,7 @@ import { SERVICE_TYPES } from '@domain/inventory'
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_TEXT_LENGTH } from '@domain/limits'
 import { getNextDueDate, MAX_INTERVAL_MONTHS } from '@domain/serviceSchedules'
 import { createOptionalText, createRequiredText, optionalAmountText } from '@/components/ui'
+import type { Attachment } from '@/features/documents'
 import { t } from '@/i18n'
 import { formatDate, getToday } from '@/lib/dates'
 import type { ScheduleFields } from './scheduleMutations'
@@ -16,6 +17,7 @@ export const recordFormSchema = z.object({
   currency: z.string(),
   schedule_id: z.string().nullable(),
   notes: createOptionalText(MAX_NOTE_LENGTH),
+  attachments: z.custom<Attachment[]>(),
 })
 
 export const scheduleFormSchema = z.object({
@@ -32,8 +34,14 @@ export const scheduleFormSchema = z.object({
 })
 
 /** A chosen date has no effect when it is less than one interval after the last service. */
-export function findDueDateError(fields: ScheduleFields, lastServiceDate: string | null): string | undefined {
+export function findDueDateError(
+  fields: ScheduleFields,
+  lastServiceDate: string | null,
+): string | undefined {
   const nextDueDate = getNextDueDate(fields, lastServiceDate)
   if (!lastServiceDate || nextDueDate === fields.earliest_due_date) return undefined
-  return t('services.schedule.tooEarly', { lastDate: formatDate(lastServiceDate), date: formatDate(nextDueDate) })
+  return t('services.schedule.tooEarly', {
+    lastDate: formatDate(lastServiceDate),
+    date: formatDate(nextDueDate),
+  })
 }

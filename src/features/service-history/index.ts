@@ -1,5 +1,8 @@
 export { DueScreen } from './DueScreen'
 export { ItemServiceSection } from './ItemServiceSection'
+export { EditRecordScreen, NewRecordScreen } from './recordFormScreens'
+export { RecordScreen } from './RecordScreen'
 export { EditScheduleScreen, NewScheduleScreen } from './scheduleFormScreens'
 export { ScheduleScreen } from './ScheduleScreen'
 export { TimelineScreen } from './TimelineScreen'
+export { useShareItemSheet } from './useShareItemSheet'

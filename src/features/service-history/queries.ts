@@ -1,8 +1,9 @@
+import { getNextDueDate } from '@domain/serviceSchedules'
 import type { Schemas } from '@/api/types'
 import type { DatabaseReader } from '@/database/reader'
 import { indexById } from '@/lib/arrays'
 import { canEditRecords } from './rules'
-import type { Item, ItemEntry, Property, ServiceRecord, ServiceSchedule } from './types'
+import type { Item, ItemEntry, LoggedWork, Property, ServiceRecord, ServiceSchedule } from './types'
 
 export interface Provider {
   key: string
@@ -36,15 +37,25 @@ export async function joinItems<Row extends { item_id: string; property_id: stri
   })
 }
 
-export async function findItemServices(database: DatabaseReader, itemId: string): Promise<ItemServices | null> {
+export async function findItemServices(
+  database: DatabaseReader,
+  itemId: string,
+): Promise<ItemServices | null> {
   const item = await database.find('items', itemId)
   const property = item && (await database.find('properties', item.property_id))
   if (!item || !property) return null
-  const schedules = await database.list('service_schedules', 'where item_id = ? order by next_due_date, id', [itemId])
+  const schedules = await database.list(
+    'service_schedules',
+    'where item_id = ? order by next_due_date, id',
+    [itemId],
+  )
   return { item, property, schedules }
 }
 
-export function listItemRecords(database: DatabaseReader, itemId: string): Promise<ServiceRecord[]> {
+export function listItemRecords(
+  database: DatabaseReader,
+  itemId: string,
+): Promise<ServiceRecord[]> {
   return database.list('service_records', `where item_id = ? ${NEWEST_FIRST}`, [itemId])
 }
 
@@ -53,7 +64,10 @@ export interface RecordDetail extends ItemServices {
   documents: Schemas['Document'][]
 }
 
-export async function findRecordDetail(database: DatabaseReader, id: string): Promise<RecordDetail | null> {
+export async function findRecordDetail(
+  database: DatabaseReader,
+  id: string,
+): Promise<RecordDetail | null> {
   const record = await database.find('service_records', id)
   const services = record && (await findItemServices(database, record.item_id))
   if (!record || !services) return null
@@ -71,20 +85,43 @@ export interface ScheduleDetail extends ItemServices {
   records: ServiceRecord[]
 }
 
-export async function findScheduleDetail(database: DatabaseReader, id: string): Promise<ScheduleDetail | null> {
+export async function findScheduleDetail(
+  database: DatabaseReader,
+  id: string,
+): Promise<ScheduleDetail | null> {
   const schedule = await database.find('service_schedules', id)
   const services = schedule && (await findItemServices(database, schedule.item_id))
   if (!schedule || !services) return null
-  const records = await database.list('service_records', `where schedule_id = ? ${NEWEST_FIRST}`, [id])
+  const records = await database.list('service_records', `where schedule_id = ? ${NEWEST_FIRST}`, [
+    id,
+  ])
   return { ...services, schedule, records }
 }
 
-export async function findLastServiceDate(database: DatabaseReader, scheduleId: string, excludedRecordId = ''): Promise<string | null> {
+export async function findLastServiceDate(
+  database: DatabaseReader,
+  scheduleId: string,
+  excludedRecordId = '',
+): Promise<string | null> {
   const [row] = await database.query<{ date: string }>(
     'select date from service_records where schedule_id = ? and id != ? order by date desc limit 1',
     [scheduleId, excludedRecordId],
   )
   return row?.date ?? null
+}
+
+/** The due date of `scheduleId` once the record `recordId` equals `work`, or is deleted if that is null. */
+export async function predictNextDueDate(
+  database: DatabaseReader,
+  scheduleId: string | null,
+  recordId: string,
+  work: LoggedWork | null,
+): Promise<string | null> {
+  const schedule = scheduleId && (await database.find('service_schedules', scheduleId))
+  if (!schedule) return null
+  const otherDate = await findLastServiceDate(database, schedule.id, recordId)
+  const isLatest = work?.schedule_id === schedule.id && work.date > (otherDate ?? '')
+  return getNextDueDate(schedule, isLatest ? work.date : otherDate)
 }
 
 /**
@@ -102,8 +139,15 @@ export function listProviders(database: DatabaseReader, itemId: string): Promise
   )
 }
 
-export async function listEditableProperties(database: DatabaseReader, propertyId: string | null): Promise<Property[]> {
-  const properties = await database.list('properties', 'where id = coalesce(?, id) order by sort_name', [propertyId])
+export async function listEditableProperties(
+  database: DatabaseReader,
+  propertyId: string | null,
+): Promise<Property[]> {
+  const properties = await database.list(
+    'properties',
+    'where id = coalesce(?, id) order by sort_name',
+    [propertyId],
+  )
   return properties.filter(canEditRecords)
 }
 

@@ -6,7 +6,10 @@ import type { Item, Property, ServiceRecord } from './types'
 export type RepairCover = 'inside' | 'outside'
 
 /** Null for other kinds of work, and for an item without a warranty. */
-export function getRepairCover(item: Item, { type, date }: Pick<ServiceRecord, 'type' | 'date'>): RepairCover | null {
+export function getRepairCover(
+  item: Item,
+  { type, date }: Pick<ServiceRecord, 'type' | 'date'>,
+): RepairCover | null {
   const status = getWarrantyStatus(item, date)
   if (type !== 'repair' || status === 'none') return null
   const precedesPurchase = item.purchase_date !== null && date < item.purchase_date

@@ -9,16 +9,31 @@ import { createSchedule, updateSchedule } from './scheduleMutations'
 
 export function NewScheduleScreen(): ReactElement {
   const account = useAccount()
-  const services = useLiveQuery(findItemServices, useLocalSearchParams<{ itemId?: string }>().itemId ?? '')
+  const services = useLiveQuery(
+    findItemServices,
+    useLocalSearchParams<{ itemId?: string }>().itemId ?? '',
+  )
   if (!services) return <RecordFallbackScreen record={services} />
   if (!canEditRecords(services.property)) return <ForbiddenScreen />
-  return <ScheduleForm services={services} onSave={(fields) => createSchedule(account, services.item, fields)} />
+  return (
+    <ScheduleForm
+      services={services}
+      onSave={(fields) => createSchedule(account, services.item, fields)}
+    />
+  )
 }
 
 function ScheduleEditor({ detail }: { detail: ScheduleDetail }): ReactElement {
   const account = useAccount()
   const [original] = useState(detail.schedule)
-  return <ScheduleForm services={detail} schedule={original} lastServiceDate={detail.records[0]?.date} onSave={(fields) => updateSchedule(account, original, fields)} />
+  return (
+    <ScheduleForm
+      services={detail}
+      schedule={original}
+      lastServiceDate={detail.records[0]?.date}
+      onSave={(fields) => updateSchedule(account, original, fields)}
+    />
+  )
 }
 
 export function EditScheduleScreen(): ReactElement {

@@ -6,25 +6,42 @@ import { createRecord, deleteRecord, pickChangedFields, updateRecord } from '@/s
 import { findLastServiceDate } from './queries'
 import type { Item, ServiceSchedule } from './types'
 
-export type ScheduleFields = Pick<ServiceSchedule, 'title' | 'interval_months' | 'earliest_due_date' | 'provider'>
+export type ScheduleFields = Pick<
+  ServiceSchedule,
+  'title' | 'interval_months' | 'earliest_due_date' | 'provider'
+>
 
 function getSchedulePath(schedule: ServiceSchedule): string {
   return `/properties/${schedule.property_id}/service-schedules/${schedule.id}`
 }
 
-export async function createSchedule(account: Account, item: Pick<Item, 'id' | 'property_id'>, fields: ScheduleFields): Promise<string> {
+export async function createSchedule(
+  account: Account,
+  item: Pick<Item, 'id' | 'property_id'>,
+  fields: ScheduleFields,
+): Promise<string> {
   const body = { ...fields, id: createId(), item_id: item.id }
   await account.outbox.enqueue({
     description: t('services.writes.createSchedule', { name: fields.title }),
     method: 'POST',
     path: `/properties/${item.property_id}/service-schedules`,
     body,
-    changes: [createRecord('service_schedules', { ...body, property_id: item.property_id, next_due_date: fields.earliest_due_date })],
+    changes: [
+      createRecord('service_schedules', {
+        ...body,
+        property_id: item.property_id,
+        next_due_date: fields.earliest_due_date,
+      }),
+    ],
   })
   return body.id
 }
 
-export async function updateSchedule(account: Account, schedule: ServiceSchedule, fields: Partial<ScheduleFields>): Promise<void> {
+export async function updateSchedule(
+  account: Account,
+  schedule: ServiceSchedule,
+  fields: Partial<ScheduleFields>,
+): Promise<void> {
   const changedFields = pickChangedFields(schedule, fields)
   if (Object.keys(changedFields).length === 0) return
   const lastServiceDate = await findLastServiceDate(account.database, schedule.id)
@@ -34,7 +51,12 @@ export async function updateSchedule(account: Account, schedule: ServiceSchedule
     method: 'PATCH',
     path: getSchedulePath(schedule),
     body: changedFields,
-    changes: [updateRecord('service_schedules', schedule.id, { ...changedFields, next_due_date: nextDueDate })],
+    changes: [
+      updateRecord('service_schedules', schedule.id, {
+        ...changedFields,
+        next_due_date: nextDueDate,
+      }),
+    ],
   })
 }
 

@@ -31,19 +31,27 @@ export function sumByCurrency(amounts: CurrencyTotal[]): CurrencyTotal[] {
 }
 
 export function sumCosts(records: ServiceRecord[]): CurrencyTotal[] {
-  return sumByCurrency(records.map(({ currency, cost }) => ({ currency, hundredths: toHundredths(cost ?? '0') })))
+  return sumByCurrency(
+    records.map(({ currency, cost }) => ({ currency, hundredths: toHundredths(cost ?? '0') })),
+  )
 }
 
 /** Null without a price, or when any cost is in another currency than the price. */
-export function getShareOfPrice(item: Pick<Item, 'price' | 'currency'>, costs: CurrencyTotal[]): number | null {
+export function getShareOfPrice(
+  item: Pick<Item, 'price' | 'currency'>,
+  costs: CurrencyTotal[],
+): number | null {
   const priceHundredths = toHundredths(item.price ?? '0')
-  const isComparable = priceHundredths > 0 && costs.every(({ currency }) => currency === item.currency)
+  const isComparable =
+    priceHundredths > 0 && costs.every(({ currency }) => currency === item.currency)
   return isComparable ? sumHundredths(costs) / priceHundredths : null
 }
 
 /** The consecutive months that end with `lastMonth`, including those with no spend. */
 export function listChartMonths(lastMonth: string): string[] {
-  return Array.from({ length: CHART_MONTH_COUNT }, (_, index) => addCalendarMonths(lastMonth, index + 1 - CHART_MONTH_COUNT))
+  return Array.from({ length: CHART_MONTH_COUNT }, (_, index) =>
+    addCalendarMonths(lastMonth, index + 1 - CHART_MONTH_COUNT),
+  )
 }
 
 /** The smallest round amount, in hundredths, that is at least `hundredths`. */

@@ -39,14 +39,21 @@ function buildWhereClause(filter: TimelineFilter): { sql: string; parameters: st
   return { sql: `where ${conditions.join(' and ')}`, parameters }
 }
 
-export async function listTimeline(database: DatabaseReader, filter: TimelineFilter, limit: number): Promise<ItemEntry<ServiceRecord>[]> {
+export async function listTimeline(
+  database: DatabaseReader,
+  filter: TimelineFilter,
+  limit: number,
+): Promise<ItemEntry<ServiceRecord>[]> {
   const { sql, parameters } = buildWhereClause(filter)
   const clauses = `${sql} order by date desc, id desc limit ${limit}`
   return joinItems(database, await database.list('service_records', clauses, parameters))
 }
 
 /** Oldest month first. */
-export function listMonthlySpend(database: DatabaseReader, filter: TimelineFilter): Promise<MonthlySpend[]> {
+export function listMonthlySpend(
+  database: DatabaseReader,
+  filter: TimelineFilter,
+): Promise<MonthlySpend[]> {
   const { sql, parameters } = buildWhereClause(filter)
   return database.query(
     `select substr(date, 1, 7) || '-01' as month, currency, type,
@@ -56,7 +63,10 @@ export function listMonthlySpend(database: DatabaseReader, filter: TimelineFilte
   )
 }
 
-export function listTimelineProviders(database: DatabaseReader, filter: TimelineFilter): Promise<Provider[]> {
+export function listTimelineProviders(
+  database: DatabaseReader,
+  filter: TimelineFilter,
+): Promise<Provider[]> {
   const { sql, parameters } = buildWhereClause(filter)
   return database.query(
     `select provider_key as key, provider as name, max(date) as lastDate
@@ -69,7 +79,15 @@ export function listGroups(database: DatabaseReader): Promise<Schemas['Label'][]
   return database.list('property_groups', 'order by sort_name')
 }
 
-export async function hasTimelineRecords(database: DatabaseReader, filter: TimelineFilter): Promise<boolean> {
+export async function hasTimelineRecords(
+  database: DatabaseReader,
+  filter: TimelineFilter,
+): Promise<boolean> {
   const { sql, parameters } = buildWhereClause(filter)
-  return (await database.queryNumber(`select exists (select 1 from service_records ${sql})`, parameters)) === 1
+  return (
+    (await database.queryNumber(
+      `select exists (select 1 from service_records ${sql})`,
+      parameters,
+    )) === 1
+  )
 }

@@ -6,10 +6,19 @@ import { joinDetails } from './labels'
 import { listEditableProperties, listPropertyItems } from './queries'
 import type { Property } from './types'
 
-async function chooseItemId(database: DatabaseReader, properties: Property[]): Promise<string | undefined> {
-  const propertyOptions = properties.map(({ id, name, address }) => ({ value: id, label: name, detail: address }))
+async function chooseItemId(
+  database: DatabaseReader,
+  properties: Property[],
+): Promise<string | undefined> {
+  const propertyOptions = properties.map(({ id, name, address }) => ({
+    value: id,
+    label: name,
+    detail: address,
+  }))
   const propertyId =
-    properties.length === 1 ? properties[0]?.id : await chooseOption({ title: t('services.chooseProperty'), options: propertyOptions })
+    properties.length === 1
+      ? properties[0]?.id
+      : await chooseOption({ title: t('services.chooseProperty'), options: propertyOptions })
   if (!propertyId) return undefined
 
   const items = await listPropertyItems(database, propertyId)
@@ -17,7 +26,11 @@ async function chooseItemId(database: DatabaseReader, properties: Property[]): P
     showToast(t('services.noItems'), 'error')
     return undefined
   }
-  const options = items.map((item) => ({ value: item.id, label: item.name, detail: joinDetails(item.brand_name, item.room) }))
+  const options = items.map((item) => ({
+    value: item.id,
+    label: item.name,
+    detail: joinDetails(item.brand_name, item.room),
+  }))
   return chooseOption({ title: t('services.chooseItem'), options })
 }
 
@@ -25,7 +38,9 @@ async function chooseItemId(database: DatabaseReader, properties: Property[]): P
  * Returns a function that asks for an item of `propertyId`, or of any property when that is null.
  * Returns undefined when the user can edit none of them.
  */
-export function useItemChooser(propertyId: string | null): (() => Promise<string | undefined>) | undefined {
+export function useItemChooser(
+  propertyId: string | null,
+): (() => Promise<string | undefined>) | undefined {
   const { database } = useAccount()
   const properties = useLiveQuery(listEditableProperties, propertyId)
   return properties?.length ? () => chooseItemId(database, properties) : undefined

@@ -7,18 +7,25 @@ export const alerts = {
     warranty_90_days: 'Expiring within 90 days',
     warranty_expired: 'Expired',
   },
-  filters: { all: 'All', expiring: 'Expiring · {{count, number}}', services: 'Services · {{count, number}}', expired: 'Expired' },
+  filters: {
+    all: 'All',
+    expiring: 'Expiring · {{count, number}}',
+    services: 'Services · {{count, number}}',
+    expired: 'Expired',
+  },
   endsToday: 'Ends today',
   daysLeft_one: '1 day left',
   daysLeft_other: '{{count}} days left',
   empty: {
     title: 'Nothing needs attention',
-    message: 'Warranties appear here 90 days before they end, and services 30 days before they are due.',
+    message:
+      'Warranties appear here 90 days before they end, and services 30 days before they are due.',
     action: 'See recurring services',
   },
   emptyFilter: { title: 'Nothing here', message: 'Your other alerts are under All.' },
   permission: {
-    denied: 'Notifications are off, so reminders will not reach this phone. Turn them on in Settings.',
+    denied:
+      'Notifications are off, so reminders will not reach this phone. Turn them on in Settings.',
     undetermined: 'Turn on reminders to hear before a warranty ends or a service is due.',
   },
   mute: {

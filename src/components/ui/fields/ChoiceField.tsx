@@ -21,7 +21,7 @@ export function ChoiceField<Value>({
       <ChipRow>
         {options.map((option) => (
           <ChoiceChip
-            key={option.label}
+            key={String(option.value)}
             label={option.label}
             icon={option.icon}
             isSelected={option.value === value}

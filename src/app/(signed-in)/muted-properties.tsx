@@ -1,0 +1,1 @@
+export { MuteScreen as default } from '@/features/alerts'
