@@ -31,8 +31,8 @@ async function confirmDelete(account: Account, document: Document): Promise<void
     isDestructive: true,
   })
   if (!isConfirmed) return
-  await deleteDocument(account, document)
   goBack()
+  await deleteDocument(account, document)
   showToast(t('documents.deleted'))
 }
 

@@ -72,7 +72,7 @@ export async function buildNewItem(
   return { ...item, effective_warranty_end: getEffectiveWarrantyEnd(item) }
 }
 
-/** Resolves to the item's id. */
+/** Resolves to the item's id. An attachment that is already a document is linked, not copied. */
 export async function createItem(
   account: Account,
   propertyId: string,
@@ -80,6 +80,10 @@ export async function createItem(
   attachments: Attachment[] = [],
 ): Promise<string> {
   const item = await buildNewItem(account, propertyId, fields)
+  const savedDocuments = await account.database.listByIds(
+    'documents',
+    attachments.map(({ id }) => id),
+  )
   await account.outbox.enqueue(
     {
       description: t('items.writes.create', { name: item.name }),
@@ -89,6 +93,9 @@ export async function createItem(
       changes: [createRecord('items', item)],
     },
     ...(await buildAttachmentWrites(account, propertyId, attachments, [item.id])),
+    ...(await Promise.all(
+      savedDocuments.map((document) => buildLinkWrite(account, document, [item.id], [])),
+    )),
   )
   return item.id
 }

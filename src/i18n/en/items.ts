@@ -23,6 +23,7 @@ export const items = {
     serial: 'Serial number',
     modelNumber: 'Model number',
     photo: 'Photo',
+    property: 'Property',
     warranty: 'Warranty',
     warrantyMonths: 'Warranty length in months',
     warrantyEnd: 'Warranty end date',
@@ -111,6 +112,9 @@ export const items = {
   detail: {
     share: 'Send to repairer or manufacturer',
     duplicateDetail: 'Start a new item from these details',
+    addService: 'Add service record',
+    viewPhoto: 'View photo',
+    attachmentHint: 'A receipt, warranty card or manual',
   },
   writes: {
     create: 'Add item “{{name}}”',
