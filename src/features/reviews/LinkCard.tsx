@@ -151,10 +151,10 @@ export function LinkCard({ link, canEdit, isHighlighted, onShare }: LinkCardProp
           )}
           <Button
             isCompact
-            variant="danger"
+            variant="plain"
             icon={Link2Off}
             label={t('reviews.link.revoke')}
-            style={tw`grow`}
+            style={path ? tw`grow` : tw`-mx-4 -my-2`}
             onPress={confirmRevocation}
           />
         </ButtonRow>

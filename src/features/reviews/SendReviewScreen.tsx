@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { router, useLocalSearchParams } from 'expo-router'
 import Mail from 'lucide-react-native/icons/mail'
-import MailWarning from 'lucide-react-native/icons/mail-warning'
 import Share from 'lucide-react-native/icons/share'
 import type { ReactElement } from 'react'
 import { Controller, useForm, useWatch } from 'react-hook-form'
@@ -11,7 +10,6 @@ import { MAX_NAME_LENGTH } from '@domain/limits'
 import { DEFAULT_REVIEW_DAYS, MAX_COMMENT_LENGTH, MAX_REVIEW_DAYS } from '@domain/reviews'
 import type { Schemas } from '@/api/types'
 import {
-  Banner,
   Button,
   ChoiceField,
   createOptionalText,
@@ -23,6 +21,7 @@ import {
   ScrollScreen,
   useDiscardGuard,
 } from '@/components/ui'
+import { VerifyEmailCard } from '@/features/auth'
 import { useAccount, useCurrentUser, useLiveQuery } from '@/session'
 import { createReviewLink } from './mutations'
 import { findReport } from './queries'
@@ -110,15 +109,14 @@ function SendReviewForm({ inspection }: { inspection: Schemas['Inspection'] }): 
         render={({ field }) => (
           <ChoiceField
             label={t('reviews.form.channel')}
+            hint={isVerified ? undefined : t('reviews.form.unverified')}
             options={channelOptions}
             value={field.value}
             onChange={field.onChange}
           />
         )}
       />
-      {isEmail && !isVerified && (
-        <Banner icon={MailWarning} message={t('reviews.form.unverified')} />
-      )}
+      {isEmail && !isVerified && <VerifyEmailCard />}
       {isEmail && (
         <FormTextField
           control={control}

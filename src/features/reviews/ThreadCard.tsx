@@ -19,11 +19,18 @@ export function ThreadCard({ thread, previews, isReplying }: ThreadCardProps): R
   const { t } = useTranslation()
   const { tw } = useTheme()
   const preview = thread.entryId ? previews?.[thread.entryId] : undefined
+  const photo = preview?.photo
   return (
     <Card style={tw`gap-3`}>
       <View style={tw`flex-row items-center gap-3`}>
-        {!!preview?.storageKey && (
-          <StoredImage storageKey={preview.storageKey} style={tw`h-12 w-12 rounded-input`} />
+        {photo && (
+          <StoredImage
+            storageKey={photo.storage_key}
+            style={[
+              tw`h-12 w-12 rounded-input`,
+              { transform: [{ rotate: `${photo.rotation}deg` }] },
+            ]}
+          />
         )}
         <View style={tw`flex-1`}>
           <Text variant="heading">

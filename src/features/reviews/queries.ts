@@ -2,6 +2,7 @@ import { buildOutline } from '@domain/inspections/outline'
 import { indexById } from '@domain/inspections/rows'
 import { parseSnapshot } from '@domain/inspections/snapshot'
 import { getEntryState, type EntryState } from '@domain/inspections/summary'
+import type { Photo } from '@domain/inspections/types'
 import type { Schemas } from '@/api/types'
 import type { DatabaseReader } from '@/database/reader'
 import { groupBy } from '@/lib/arrays'
@@ -39,7 +40,7 @@ export interface EntryPreview {
   roomName: string
   state: EntryState
   note: string | null
-  storageKey: string | null
+  photo: Photo | undefined
 }
 
 export interface AddendumReview {
@@ -161,7 +162,7 @@ export async function loadEntryPreviews(
         roomName: room.name,
         state: getEntryState(entry),
         note: entry.note,
-        storageKey: photos[0]?.storage_key ?? null,
+        photo: photos[0],
       },
     ]),
   )

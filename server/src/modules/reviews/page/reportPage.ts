@@ -35,13 +35,17 @@ function renderFigure(value: string | number, label: string, tone?: Tone): SafeH
 function renderFigures({ outline, snapshot }: ReviewView, summary: ReportSummary): SafeHtml[] {
   if (!outline.isComparison) {
     return [
-      renderFigure(summary.roomCount, 'Rooms'),
-      renderFigure(summary.entryCount, 'Entries'),
-      renderFigure(summary.photoCount, 'Photos'),
+      renderFigure(summary.roomCount, summary.roomCount === 1 ? 'Room' : 'Rooms'),
+      renderFigure(summary.entryCount, summary.entryCount === 1 ? 'Entry' : 'Entries'),
+      renderFigure(summary.photoCount, summary.photoCount === 1 ? 'Photo' : 'Photos'),
     ]
   }
   return [
-    renderFigure(summary.changeCount, 'Changes', summary.changeCount ? 'danger' : undefined),
+    renderFigure(
+      summary.changeCount,
+      summary.changeCount === 1 ? 'Change' : 'Changes',
+      summary.changeCount ? 'danger' : undefined,
+    ),
     renderFigure(summary.unchangedCount, 'Unchanged', 'success'),
     renderFigure(formatMoney(summary.costs.tenant, snapshot.currency), 'Tenant share'),
   ]
