@@ -7,7 +7,15 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 )
 // The list measures its cells natively, so tests render it as the equivalent FlatList.
-jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }))
+// The batching period keeps its timer from setting state outside `act`.
+jest.mock('@shopify/flash-list', () => {
+  const { createElement } = jest.requireActual('react')
+  const { FlatList } = jest.requireActual('react-native')
+  return {
+    FlashList: (props) =>
+      createElement(FlatList, { updateCellsBatchingPeriod: 3_600_000, ...props }),
+  }
+})
 
 // expo-router installs Reanimated's own mock, which lacks this hook.
 jest.requireActual('react-native-reanimated/mock').useReducedMotion = () => true
