@@ -1,7 +1,12 @@
 import type { ErrorCode } from '@domain/errorCodes'
 
 export type AppErrorCode =
-  ErrorCode | 'unreachable' | 'timeout' | 'device_storage_full' | 'file_missing'
+  | ErrorCode
+  | 'unreachable'
+  | 'timeout'
+  | 'device_storage_full'
+  | 'file_missing'
+  | 'photos_unavailable'
 
 /** A failure that the user can be told about: `errors.<code>` is its sentence. */
 export class AppError extends Error {

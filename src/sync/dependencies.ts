@@ -5,9 +5,11 @@ import type { LocalChange, Write, WriteDependencies, WriteSummary } from './writ
 export function deriveDependencies(write: Write): WriteDependencies {
   const listIds = (action: LocalChange['action']): string[] =>
     write.changes.filter((change) => change.action === action).map(({ id }) => id)
+  // A report's snapshot takes the id of its inspection, which exists whether or not it is accepted.
+  const updatedIds = new Set(listIds('update'))
   return {
     changedIds: write.changes.map(({ id }) => id),
-    createdIds: listIds('create'),
+    createdIds: listIds('create').filter((id) => !updatedIds.has(id)),
     referencedIds: extractIds(`${write.path} ${JSON.stringify(write.body)}`),
     barrierIds: write.barrierId ? [write.barrierId] : listIds('delete'),
     isBatched: write.isBatched ?? false,

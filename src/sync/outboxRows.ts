@@ -5,14 +5,18 @@ import type { SqlValue } from '@/platform/types'
 import type { QueuedWrite, WriteSummary } from './writes'
 
 type JsonColumn = 'dependencies' | 'body' | 'changes'
-type Encoded<Row> = Omit<Row, JsonColumn> & Record<JsonColumn & keyof Row, string>
+
+const SUMMARY_COLUMNS = ['status', 'method', 'path', 'attempt_count']
+const DETAIL_COLUMNS = ['sequence', 'description', 'edit_time', 'server_error_count', 'error_code']
 
 /** Omits the bodies and changes, which can be large. In queue order. */
 export async function listUnsentSummaries(database: DatabaseReader): Promise<WriteSummary[]> {
-  const rows = await database.query<Encoded<WriteSummary>>(
-    `select id, status, method, path, attempt_count, dependencies
-     from outbox where status <> 'sent' order by sequence`,
-  )
+  const rows = await database.queryLongText<'dependencies', Omit<WriteSummary, JsonColumn>>({
+    table: 'outbox',
+    columns: SUMMARY_COLUMNS,
+    textColumns: ['dependencies'],
+    clauses: "where status <> 'sent' order by sequence",
+  })
   return rows.map((row) => ({ ...row, dependencies: JSON.parse(row.dependencies) }))
 }
 
@@ -21,12 +25,13 @@ export async function listWrites(
   condition = '1',
   parameters: SqlValue[] = [],
 ): Promise<QueuedWrite[]> {
-  const rows = await database.query<Encoded<QueuedWrite>>(
-    `select id, sequence, status, description, method, path, body, changes, dependencies,
-       edit_time, attempt_count, server_error_count, error_code
-     from outbox where ${condition} order by sequence`,
+  const rows = await database.queryLongText<JsonColumn, Omit<QueuedWrite, JsonColumn>>({
+    table: 'outbox',
+    columns: [...SUMMARY_COLUMNS, ...DETAIL_COLUMNS],
+    textColumns: ['body', 'changes', 'dependencies'],
+    clauses: `where ${condition} order by sequence`,
     parameters,
-  )
+  })
   return rows.map((row) => ({
     ...row,
     body: JSON.parse(row.body),

@@ -61,12 +61,13 @@ export function storeServerRecords(batch: WriteBatch, states: RecordState[]): vo
 }
 
 export async function loadServerRecords(database: DatabaseReader): Promise<RecordStates> {
-  const rows = await database.query<{
-    id: string
-    table_name: TableName
-    record_id: string
-    record: string
-  }>('select id, table_name, record_id, record from server_records')
+  const rows = await database.queryLongText<'record', { table_name: TableName; record_id: string }>(
+    {
+      table: 'server_records',
+      columns: ['table_name', 'record_id'],
+      textColumns: ['record'],
+    },
+  )
   return new Map(
     rows.map((row) => [
       row.id,

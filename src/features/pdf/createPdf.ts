@@ -3,8 +3,8 @@ import { SafeHtml } from '@domain/html'
 import { MAX_FILE_BYTES } from '@domain/limits'
 import type { TaskControls } from '@/components/ui'
 import { t } from '@/i18n'
+import { AppError, getErrorCode } from '@/lib/appError'
 import { createFileName } from '@/lib/fileNames'
-import { assertNotCancelled } from './cancellation'
 import { PdfAssembler } from './PdfAssembler'
 import { encodePhoto, insertPhotoSources, listPhotos, sumPhotoAreas, type PdfPhoto } from './photos'
 import type { CreatedPdf, PdfAttachment, PdfDocument, PdfTools } from './types'
@@ -26,6 +26,23 @@ interface Job extends TaskControls {
   photos: PdfPhoto[]
 }
 
+function assertNotCancelled(signal: AbortSignal): void {
+  if (signal.aborted) throw new Error('createPdf was cancelled through its signal')
+}
+
+async function fetchPhoto(
+  { files }: PdfTools,
+  { storageKey, isOptional }: PdfPhoto,
+): Promise<string | null> {
+  try {
+    return await files.getUri(storageKey)
+  } catch (error) {
+    if (isOptional) return files.findUri(storageKey, 'thumbnail')
+    if (getErrorCode(error) !== 'unreachable') throw error
+    throw new AppError('photos_unavailable', `Photo ${storageKey} is not on the device`)
+  }
+}
+
 /** Local URIs by storage key. An optional photo that cannot be fetched is absent. */
 async function fetchPhotos({
   tools,
@@ -38,13 +55,10 @@ async function fetchPhotos({
   const total = photos.length
   let count = 0
   await limit
-    .map(photos, async ({ storageKey, isOptional }) => {
+    .map(photos, async (photo) => {
       assertNotCancelled(signal)
-      try {
-        uris.set(storageKey, await tools.files.getUri(storageKey))
-      } catch (error) {
-        if (!isOptional) throw error
-      }
+      const uri = await fetchPhoto(tools, photo)
+      if (uri) uris.set(photo.storageKey, uri)
       count++
       reportProgress((FETCH_END * count) / total, t('pdf.fetchingPhotos', { count, total }))
     })

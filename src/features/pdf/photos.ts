@@ -14,7 +14,7 @@ export interface PdfPhoto {
   rotation?: Rotation
   /** Gets more pixels, for a photo that takes half the page's width or more. */
   isLarge?: boolean
-  /** Leaves the frame empty when the file cannot be fetched. Otherwise the PDF fails. */
+  /** If the file cannot be fetched, its thumbnail or an empty frame is used. Otherwise the PDF fails. */
   isOptional?: boolean
 }
 

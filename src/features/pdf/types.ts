@@ -37,7 +37,7 @@ export interface CreatedPdf extends PdfFile {
 }
 
 export interface PdfTools extends Pick<Platform, 'fileSystem' | 'images' | 'printer'> {
-  files: Pick<FileStore, 'getUri'>
+  files: Pick<FileStore, 'getUri' | 'findUri'>
   layout: PageLayout
   /** Resolves to `@font-face` rules with data URIs. */
   loadFontFaces: () => Promise<string>

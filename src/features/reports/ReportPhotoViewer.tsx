@@ -5,7 +5,7 @@ import type { Photo } from '@domain/inspections/types'
 import { showOverlay, Text } from '@/components/ui'
 import { DarkFrame, PhotoGallery } from '@/features/media'
 import { useTheme } from '@/theme'
-import { formatPhotoTime } from './photoTime'
+import { formatPhotoTime } from './format'
 import { ReportPhoto } from './ReportPhoto'
 
 export interface TitledPhoto {

@@ -1,6 +1,7 @@
+import { buildCorrectionContent } from '@domain/inspections/drafts'
 import { findExceededLimit } from '@domain/inspections/limits'
 import { pickDetails } from '@domain/inspections/rows'
-import type { ReportContent, ReportDetails } from '@domain/inspections/types'
+import type { ReportContent, ReportDetails, Snapshot } from '@domain/inspections/types'
 import { t } from '@/i18n'
 import { AppError } from '@/lib/appError'
 import { createId } from '@/lib/ids'
@@ -65,4 +66,15 @@ export async function createDraft(
     ],
   })
   return id
+}
+
+/** A new draft copy of the final report `snapshot`. Resolves to its id. */
+export function createCorrection(account: Account, snapshot: Snapshot): Promise<string> {
+  return createDraft(account, {
+    propertyId: snapshot.property.id,
+    details: snapshot,
+    content: buildCorrectionContent(snapshot, createId),
+    baselineId: snapshot.baseline?.id,
+    supersedesId: snapshot.id,
+  })
 }

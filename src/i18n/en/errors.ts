@@ -5,6 +5,8 @@ export const errors = {
   timeout: 'That took too long. Try again.',
   device_storage_full:
     'This phone is out of space. Free some up and try again; what you saved before is safe.',
+  photos_unavailable:
+    'Some photos aren’t on this phone yet, so the PDF can’t be made. Try again with a connection.',
   file_missing: 'The file is no longer on this phone.',
   validation_failed: 'Some of these details can’t be saved. Check them and try again.',
   unauthenticated: 'Sign in again to continue.',

@@ -1,0 +1,1 @@
+export { FinaliseScreen as default } from '@/features/reports'

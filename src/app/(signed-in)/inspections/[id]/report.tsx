@@ -1,0 +1,1 @@
+export { FullReportScreen as default } from '@/features/reports'

@@ -1,3 +1,0 @@
-export function assertNotCancelled(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error('The PDF was cancelled')
-}

@@ -1,0 +1,115 @@
+import { html, type SafeHtml } from '@domain/html'
+import {
+  ENTRY_STATES,
+  getCheckStatus,
+  getEntryStatus,
+  getStateStatus,
+  listEntryDetails,
+  listStateCounts,
+  STATE_TONES,
+} from '@domain/inspections/descriptions'
+import type { OutlineCheck, OutlineEntry } from '@domain/inspections/outline'
+import type { Charge } from '@domain/inspections/types'
+import { prependHeading, renderChip, renderStats } from '@/features/pdf'
+import { t } from '@/i18n'
+import { formatMoney } from '@/lib/money'
+import { listCostValues, listStats } from '../format'
+import { listChecks, listDefectiveEntries, type Report } from '../report'
+
+function renderConditionBar({ summary }: Report): SafeHtml {
+  const segments = ENTRY_STATES.filter((state) => summary.countsByState[state] > 0).map(
+    (state) =>
+      html`<div class="${STATE_TONES[state]}" style="flex: ${summary.countsByState[state]}"></div>`,
+  )
+  return html`<div class="bar">${segments}</div><p>${listStateCounts(summary).map(renderChip)}</p>`
+}
+
+export function renderFigures(report: Report): SafeHtml {
+  return html`${renderStats(listStats(report))}${renderConditionBar(report)}`
+}
+
+function renderLine(report: Report, name: SafeHtml, finding: SafeHtml, charge: Charge): SafeHtml {
+  const { liability, cost } = charge
+  return html`<div class="line columns">
+    <div class="name">${name}</div><div>${finding}</div>
+    <div class="fit">${liability && t(`reports.liabilities.${liability}`)}</div>
+    <div class="amount figure">${cost && formatMoney(cost, report.snapshot.currency)}</div>
+  </div>`
+}
+
+function renderEntryLine(report: Report, outlineEntry: OutlineEntry): SafeHtml {
+  const { number, entry, room, before, changes } = outlineEntry
+  const status = getEntryStatus(entry)
+  const earlierStatus = before && getEntryStatus(before)
+  const hasNewStatus = earlierStatus && earlierStatus.label !== status.label
+  const hasNewDetails = changes.includes('cleanliness') || changes.includes('quantity')
+  return renderLine(
+    report,
+    html`<span class="number">${number}</span><p><b><bdi>${entry.element}</bdi></b><br><bdi class="secondary detail">${room.name}</bdi></p>`,
+    html`${hasNewStatus && html`${renderChip(earlierStatus)}→ `}${renderChip(status)}
+      ${hasNewDetails && listEntryDetails(entry).map(renderChip)}
+      ${changes.includes('added') && html`<span class="secondary detail">${t('reports.changeKinds.added')}</span>`}`,
+    entry,
+  )
+}
+
+function renderCheckLine(report: Report, outlineCheck: OutlineCheck): SafeHtml {
+  const { check } = outlineCheck
+  const status = getCheckStatus(outlineCheck)
+  const name = html`<span class="number"></span><b><bdi>${check.name}</bdi></b>`
+  return renderLine(report, name, html`${status && renderChip(status)}`, check)
+}
+
+function renderTotals(report: Report): SafeHtml {
+  const lines = listCostValues(report).map(
+    ({ label, value }) =>
+      html`<p class="sum"><span>${label}</span><span class="figure">${value}</span></p>`,
+  )
+  return html`<div class="keep">${lines}</div>`
+}
+
+function renderOmissions({ outline }: Report): SafeHtml[] {
+  const lines = outline.omittedEntries.map(
+    ({ entry, roomName }) =>
+      html`<p class="line"><b><bdi>${entry.element}</bdi></b>, <bdi>${roomName}</bdi></p>`,
+  )
+  return prependHeading(html`<h3 class="subheading">${t('reports.changes.omitted')}</h3>`, lines)
+}
+
+/** One line for each change, or for each defect if there is no earlier report, and the totals. */
+export function renderFindings(report: Report): SafeHtml[] {
+  const { outline } = report
+  const entries = outline.isComparison ? outline.changedEntries : listDefectiveEntries(outline)
+  const checks = listChecks(outline).filter(
+    (outlineCheck) =>
+      getCheckStatus(outlineCheck)?.tone === 'danger' ||
+      outlineCheck.check.liability ||
+      outlineCheck.check.cost,
+  )
+  const lines = [
+    ...(outline.isComparison && entries.length === 0
+      ? [html`<p class="line">${t('reports.changes.none')}</p>`]
+      : []),
+    ...entries.map((entry) => renderEntryLine(report, entry)),
+    ...checks.map((check) => renderCheckLine(report, check)),
+  ]
+  const title = t(
+    outline.isComparison ? 'reports.changes.heading' : 'reports.finalReport.needsAttention',
+  )
+  return [
+    ...prependHeading(html`<h3 class="subheading">${title}</h3>`, lines),
+    renderTotals(report),
+    ...renderOmissions(report),
+  ]
+}
+
+export function renderRatingDefinitions(): SafeHtml {
+  const lines = ENTRY_STATES.map(
+    (state) =>
+      html`<div class="line columns"><div class="rating">${renderChip(getStateStatus(state))}</div><p>${t(`reports.definitions.${state}`)}</p></div>`,
+  )
+  return html`<section class="keep">
+    <h2>${t('reports.document.ratings')}</h2>${lines}
+    <p class="subheading secondary detail">${t('reports.document.ratingsNote')}</p>
+  </section>`
+}
