@@ -98,6 +98,14 @@ test.describe('signing in', () => {
     await phone.expectText('Alder House')
   })
 
+  test("stays in its account when another account's link is opened", async ({ openPhone }) => {
+    const phone = await openPhone(await createOwner(), await requestLinkPath(createEmail()))
+    await phone.expectText('This is for another account')
+    await phone.checkScreen('auth-other-account')
+    await phone.tap('Go back')
+    await phone.expectText('Alder House')
+  })
+
   test('resets a forgotten password', async ({ openPhone }) => {
     const { email } = await createOwner()
     const phone = await openPhone()
@@ -127,10 +135,10 @@ test.describe('an unverified account', () => {
     const email = createEmail()
     await phone.expectText('Verify your email')
     await phone.checkScreen('profile-unverified')
-    await phone.tap('Change address')
+    await phone.tap('Change email')
     await phone.fill('Email', email)
     await phone.checkScreen('auth-correct-email')
-    await phone.tap('Save address')
+    await phone.tap('Save email')
     await phone.expectText(email)
     await phone.tap('Send code')
     await phone.fill('6-digit code', await readCode(email))
@@ -153,16 +161,29 @@ test.describe('an unverified account', () => {
     await phone.expectText(EMPTY_ACCOUNT_TEXT)
   })
 
+  test('is not opened by a password reset on another phone', async ({ openPhone }) => {
+    const { email } = await createOwner({ isVerified: false })
+    await callApi(null, 'POST', '/auth/password-reset', { email })
+    const phone = await openPhone(null, `/reset-password?email=${email}`)
+    await phone.fill('6-digit code', await readCode(email))
+    await phone.fill('New password', NEW_PASSWORD)
+    await phone.tap('Save password')
+    await phone.expectText('Is this account yours?')
+    await phone.checkScreen('auth-reset-unverified')
+    await phone.tap('Start a new account')
+    await phone.expectText(EMPTY_ACCOUNT_TEXT)
+  })
+
   test('keeps its records under another address after losing its own', async ({ openPhone }) => {
     const { email } = await createOwner({ isVerified: false })
     await callApi(null, 'POST', '/auth/magic', { email })
     await callApi(null, 'POST', '/auth/verify', { email, code: await readCode(email) })
     const phone = await openPhone()
     await signIn(phone, email)
-    await phone.expectText('Choose another address')
+    await phone.expectText('Choose another email')
     await phone.checkScreen('auth-address-released')
     await phone.fill('Email', createEmail())
-    await phone.tap('Save address')
+    await phone.tap('Save email')
     await expect(phone.getControl(/Alder House/).first()).toBeVisible()
   })
 })
@@ -243,6 +264,19 @@ test.describe('data deletion', () => {
     await phone.expectText('Hand over 1 property first')
     await phone.checkScreen('profile-deletion-blocked')
     await expect(phone.getControl('Delete my account')).toBeDisabled()
+  })
+
+  test('allows the request once the last member has gone', async ({ openPhone }) => {
+    const owner = await createOwner()
+    const member = await createUser()
+    await addMember(owner.property.id, member, 'viewer')
+    const phone = await openPhone(owner, '/account/deletion')
+    await phone.expectText('Hand over 1 property first')
+    await queryServerDatabase("update memberships set status = 'removed' where user_id = $1", [
+      member.id,
+    ])
+    await phone.synchronise()
+    await expect(phone.getControl('Delete my account')).toBeEnabled()
   })
 
   test('offers a retry while offline', async ({ openPhone }) => {

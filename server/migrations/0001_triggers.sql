@@ -6,7 +6,8 @@ INSERT INTO database_epoch DEFAULT VALUES;
 CREATE FUNCTION record_changes() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   WITH changed AS MATERIALIZED (
-    SELECT id, (to_jsonb(changed_rows) ->> TG_ARGV[0])::uuid AS scope_id FROM changed_rows
+    -- A row appears twice when one delete clears two of its foreign keys.
+    SELECT DISTINCT id, (to_jsonb(changed_rows) ->> TG_ARGV[0])::uuid AS scope_id FROM changed_rows
   ), counters AS (
     UPDATE scopes SET version = version + counts.row_count
     FROM (SELECT scope_id, count(*) AS row_count FROM changed GROUP BY scope_id) AS counts

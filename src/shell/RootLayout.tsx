@@ -44,6 +44,8 @@ export function RootLayout(): ReactElement | null {
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="(signed-out)" />
         </Stack.Protected>
+        {/* The mail's link reuses a code screen that is already open. */}
+        <Stack.Screen name="verify" dangerouslySingular />
       </Stack>
       <ToastHost />
     </>

@@ -66,7 +66,7 @@ function renderPage({ title, body, styles = '' }: PageContent): SafeHtml {
 </head>
 <body>
   <header class="brand">
-    <svg width="22" height="22" viewBox="0 0 24 24" aria-hidden="true"><path d="M2 3h20v4H2zM5 7h4v15H5zM15 7h4v15h-4z"/></svg>
+    <svg width="24" height="24" viewBox="0 0 48 48" aria-hidden="true"><path d="M4 6h40v9H4zM10 18h8v25h-8zM30 18h8v25h-8z"/></svg>
     Lintel
   </header>
   <main>${body}</main>

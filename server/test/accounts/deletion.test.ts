@@ -7,6 +7,13 @@ import {
   createUser,
   uploadPhoto,
 } from '../support/clients'
+import {
+  buildPhotoChange,
+  createDraft,
+  finaliseDraft,
+  getReport,
+  sendChanges,
+} from '../support/inspections'
 import { createParties } from '../support/sharing'
 import { DAY_MS, setUpTestServer, START_TIME } from '../support/testServer'
 import { logIn, readLatestMail } from './support'
@@ -24,6 +31,20 @@ async function runPurge(dayCount = 14) {
   await server.runQueuedJobs()
   server.clock.advance(dayCount * DAY_MS)
   await server.runDailyJob('purge_accounts')
+}
+
+async function createDraftWithPhoto(client, propertyId) {
+  const draft = await createDraft(client, propertyId)
+  const photo = await buildPhotoChange(client, draft.sofa)
+  await sendChanges(client, draft.id, [photo])
+  return { id: draft.id, storageKey: photo.storage_key }
+}
+
+async function createEditor(displayName) {
+  const { owner, property } = await createOwner()
+  const editor = await createMember(server, property.id, 'editor')
+  await editor.patch('/me', { display_name: displayName })
+  return { owner, editor, draft: await createDraftWithPhoto(editor, property.id) }
 }
 
 function isStored(storageKey) {
@@ -120,6 +141,38 @@ describe('purge', () => {
     expect((await owner.get(`${path}/members`)).body.data).toContainEqual(
       expect.objectContaining({ invite_email: recipient.user.email, status: 'invited' }),
     )
+  })
+
+  test('removes a final report and its photos with their property', async () => {
+    const { owner, property } = await createOwner()
+    const { id, storageKey } = await createDraftWithPhoto(owner, property.id)
+    expect((await finaliseDraft(owner, id)).status).toBe('final')
+    await owner.post('/me/deletion')
+    await runPurge()
+    expect(await server.listTablesContaining(id)).toEqual([])
+    expect(isStored(storageKey)).toBe(false)
+  })
+
+  test("keeps a draft in another owner's property, without the name", async () => {
+    const { owner, editor, draft } = await createEditor('Cornelius Purged')
+    await editor.post('/me/deletion')
+    await runPurge()
+    expect(await server.listTablesContaining('Cornelius')).toEqual([])
+    expect((await getReport(owner, draft.id)).photos).toHaveLength(1)
+  })
+
+  test("only unlinks the account from a signed report in another owner's property", async () => {
+    const { owner, editor, draft } = await createEditor('Signing Inspector')
+    await finaliseDraft(editor, draft.id)
+    const report = await getReport(owner, draft.id)
+    await editor.post('/me/deletion')
+    await runPurge()
+    expect((await logIn(server, editor.user.email)).status).toBe(401)
+    expect(await getReport(owner, draft.id)).toEqual({
+      ...report,
+      created_by: null,
+      finalised_by: null,
+    })
   })
 
   test('removes attached and unattached files', async () => {

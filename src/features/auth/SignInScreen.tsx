@@ -9,41 +9,16 @@ import { View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { z } from 'zod'
-import {
-  Banner,
-  Button,
-  Card,
-  emailText,
-  KEYBOARD_CLEARANCE,
-  LogoMark,
-  Text,
-} from '@/components/ui'
+import { Banner, Button, Card, emailText, KEYBOARD_CLEARANCE } from '@/components/ui'
 import { useSessionManager, useSessionState } from '@/session'
 import { useTheme } from '@/theme'
 import { EmailField, PasswordField } from './fields'
 import { logIn } from './mutations'
 import { useServerSubmit } from './useServerSubmit'
 import { passwordText } from './validation'
+import { Welcome } from './Welcome'
 
 const signInSchema = z.object({ email: emailText, password: passwordText })
-
-function Welcome(): ReactElement {
-  const { t } = useTranslation()
-  const { tw } = useTheme()
-  return (
-    <View style={tw`grow items-center justify-center gap-2 py-4`}>
-      <View style={tw`h-20 w-20 items-center justify-center rounded-3xl bg-accent-tint`}>
-        <LogoMark />
-      </View>
-      <Text variant="display" role="heading" style={tw`mt-1`}>
-        {t('auth.appName')}
-      </Text>
-      <Text color="secondary" style={tw`max-w-72 text-center`}>
-        {t('auth.signIn.tagline')}
-      </Text>
-    </View>
-  )
-}
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation()

@@ -93,7 +93,7 @@ export function CodeField<Values extends FieldValues, Output>({
       error={error}
       hint={t('auth.code.hint', { minutes: CODE_LIFETIME_MINUTES })}
     >
-      <View style={tw.style(getFrameClasses({ error }, true))}>
+      <View style={tw.style(getFrameClasses({ error }, value.length < CODE_LENGTH))}>
         <Input
           ref={ref}
           aria-label={t('auth.code.label')}

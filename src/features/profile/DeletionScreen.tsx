@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query'
-import { router, useIsFocused } from 'expo-router'
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { router } from 'expo-router'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import Download from 'lucide-react-native/icons/download'
 import LogOut from 'lucide-react-native/icons/log-out'
@@ -23,7 +23,8 @@ import {
 import { countUnsentChanges } from '@/features/auth'
 import { getErrorMessage } from '@/i18n'
 import { getErrorCode } from '@/lib/appError'
-import { useAccount, useSessionManager } from '@/session'
+import { useAccount, useLiveQuery, useSessionManager } from '@/session'
+import { loadSyncState } from '@/sync/syncState'
 import { BlockingProperties } from './BlockingProperties'
 import { requestDeletion } from './mutations'
 import { fetchBlockingProperties } from './queries'
@@ -41,15 +42,16 @@ export function DeletionScreen(): ReactElement {
   const { t } = useTranslation()
   const account = useAccount()
   const sessionManager = useSessionManager()
-  // `enabled` makes it fetch again on return from a handover or the members list.
+  // A sync can change the answer, by sending a member's removal or bringing an accepted handover.
+  const lastSyncTime = useLiveQuery(loadSyncState)?.completedAt
   const {
     data: blockingProperties,
     error,
     refetch,
   } = useQuery({
-    queryKey: ['blockingProperties', account.userId],
+    queryKey: ['blockingProperties', account.userId, lastSyncTime],
     queryFn: () => fetchBlockingProperties(account),
-    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
     networkMode: 'always',
   })
 

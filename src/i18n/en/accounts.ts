@@ -11,7 +11,13 @@ export const auth = {
   forgotPassword: 'Forgot password?',
   sendCode: 'Send code',
   signIn: {
-    tagline: 'Receipts, warranties and inspection reports for every home you look after.',
+    tagline: 'Everything about a home, in one place. It works with no signal.',
+    features: {
+      receipts: 'Receipts',
+      warranties: 'Warranties',
+      inspections: 'Inspections',
+      handovers: 'Handovers',
+    },
     expired: 'You were signed out. Sign in again; your unsent changes are safe on this phone.',
     submit: 'Sign in',
     useCode: 'Email me a code',
@@ -19,7 +25,7 @@ export const auth = {
   },
   signUp: {
     title: 'Create your account',
-    message: 'Keep everything about a home in one place, even with no signal.',
+    message: 'You can start straight away, and verify your email later.',
     name: 'Your name',
     nameHint: 'Shown to people you share a property with.',
     submit: 'Create account',
@@ -69,16 +75,16 @@ export const auth = {
   verifyCard: {
     title: 'Verify your email',
     message: 'Confirm that {{email}} is yours, to send and receive invites and handovers.',
-    correct: 'Change address',
+    correct: 'Change email',
   },
   correctEmail: {
-    title: 'Change your address',
+    title: 'Change your email',
     message: 'You can correct your email address until it is verified.',
-    releasedTitle: 'Choose another address',
+    releasedTitle: 'Choose another email',
     releasedMessage:
-      'Someone else has shown that {{email}} is theirs. Your records are safe and only you can see them. Enter your own address to carry on.',
-    submit: 'Save address',
-    saved: 'Your address is saved',
+      'Someone else has shown that {{email}} is theirs. Your records are safe and only you can see them. Enter your own email address to carry on.',
+    submit: 'Save email',
+    saved: 'Your email is saved',
   },
   changePassword: {
     changeTitle: 'Change your password',

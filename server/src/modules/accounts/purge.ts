@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays'
-import { and, eq, isNull, lte, or, sql } from 'drizzle-orm'
+import { eq, lte, or, sql } from 'drizzle-orm'
 import { DELETION_DELAY_DAYS } from '@domain/accounts'
 import type { Queryable } from '@/database/connection'
 import { matchesAnyId } from '@/database/queries'
@@ -7,15 +7,12 @@ import type { Dependencies } from '@/dependencies'
 import { deleteUnreferencedFiles } from '@/modules/files/cleanUp'
 import { referringScopeIds } from '@/modules/files/references'
 import { files } from '@/modules/files/tables'
-import { offers } from '@/modules/inbox/tables'
-import { memberships } from '@/modules/members/tables'
 import { deleteScopes } from '@/modules/sync/scopes'
-import { idempotencyKeys } from '@/modules/writes/tables'
 import { runTransaction } from '@/modules/writes/transaction'
 import { listBlockingProperties, lockOwnedProperties } from './deletion'
+import { erasePersonalData } from './erasure'
 import { lockUser } from './repository'
-import type { User } from './schemas'
-import { emailCodes, users } from './tables'
+import { users } from './tables'
 
 /** The files that the user uploaded, and those that a record in `scopeIds` refers to. */
 async function listCandidateFileIds(
@@ -34,29 +31,6 @@ async function listCandidateFileIds(
   return rows.map((row) => row.id)
 }
 
-/** A handover's preview is a snapshot that names the property's members. */
-async function eraseFromPreviews(transaction: Queryable, email: string): Promise<void> {
-  const otherMembers = sql`jsonb_path_query_array(
-    ${offers.preview}, '$.members[*] ? (@.email != $email)', ${JSON.stringify({ email })}::jsonb
-  )`
-  await transaction
-    .update(offers)
-    .set({ preview: sql`jsonb_set(${offers.preview}, '{members}', ${otherMembers})` })
-    .where(sql`${offers.preview} @> ${JSON.stringify({ members: [{ email }] })}::jsonb`)
-}
-
-/** Removes the address from rows that have no foreign key to the user. */
-async function eraseEmail(transaction: Queryable, { email }: User): Promise<void> {
-  await eraseFromPreviews(transaction, email)
-  await transaction.delete(emailCodes).where(eq(emailCodes.email, email))
-  await transaction
-    .delete(memberships)
-    .where(and(eq(memberships.invite_email, email), isNull(memberships.user_id)))
-  await transaction
-    .delete(idempotencyKeys)
-    .where(sql`strpos(${idempotencyKeys.result}::text, ${JSON.stringify(email)}) > 0`)
-}
-
 /** Deletes the account's rows if it is still due, and returns the files that may now be unused. */
 async function deleteAccountRows(
   transaction: Queryable,
@@ -69,8 +43,7 @@ async function deleteAccountRows(
   if ((await listBlockingProperties(transaction, userId)).length > 0) return []
 
   const fileIds = await listCandidateFileIds(transaction, userId, [userId, ...propertyIds])
-  // An unverified address may be someone else's, and so may the invites that were sent to it.
-  if (user.email_verified_at) await eraseEmail(transaction, user)
+  await erasePersonalData(transaction, user)
   await deleteScopes(transaction, propertyIds)
   await deleteScopes(transaction, [userId])
   return fileIds
