@@ -1,3 +1,4 @@
+import { isEntryChecked } from '@domain/inspections/comparison'
 import { foldText } from '@domain/text'
 import type { Schemas } from '@/api/types'
 import { defineTable, numberColumn, textColumn } from '../tableDefinition'
@@ -6,6 +7,7 @@ interface DraftRow {
   property_id: string
   inspection_id: string
   position: number
+  updated_at: string
 }
 
 function getPropertyId(record: { property_id: string }): string {
@@ -15,6 +17,7 @@ function getPropertyId(record: { property_id: string }): string {
 const draftRowColumns = {
   inspection_id: textColumn<DraftRow>((row) => row.inspection_id),
   position: numberColumn<DraftRow>((row) => row.position),
+  edit_time: textColumn<DraftRow>((row) => row.updated_at),
 }
 
 export const inspections = defineTable<Schemas['Inspection']>({
@@ -36,8 +39,18 @@ export const inspection_rooms = defineTable<Schemas['InspectionRoom']>({
 
 export const inspection_entries = defineTable<Schemas['InspectionEntry']>({
   getScopeId: getPropertyId,
-  columns: { ...draftRowColumns, room_id: textColumn((entry) => entry.room_id) },
-  indexes: [['inspection_id'], ['room_id', 'position']],
+  columns: {
+    ...draftRowColumns,
+    room_id: textColumn((entry) => entry.room_id),
+    // Null for a continuation, which `count` and `sum` then skip.
+    is_checked: numberColumn((entry) =>
+      entry.continues_id ? null : Number(isEntryChecked(entry)),
+    ),
+  },
+  indexes: [
+    ['inspection_id', 'is_checked'],
+    ['room_id', 'position'],
+  ],
 })
 
 export const inspection_checks = defineTable<Schemas['InspectionCheck']>({

@@ -3,7 +3,7 @@ import type { Schemas } from '@/api/types'
 import { MembersTab } from '@/features/members'
 import { DocumentsTab } from '@/features/documents'
 import { ItemsTab } from '@/features/items'
-import { AboutTab } from './AboutTab'
+import { InspectionsTab } from '@/features/inspections'
 
 interface PropertyTab {
   key: 'items' | 'documents' | 'inspections' | 'members'
@@ -15,7 +15,7 @@ export const PROPERTY_TABS: PropertyTab[] = [
 
   { key: 'documents', Content: DocumentsTab },
 
-  { key: 'inspections', Content: AboutTab },
+  { key: 'inspections', Content: InspectionsTab },
 
   { key: 'members', Content: MembersTab },
 ]

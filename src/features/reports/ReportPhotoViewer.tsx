@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { Photo } from '@domain/inspections/types'
@@ -16,6 +16,8 @@ export interface TitledPhoto {
 interface ViewerProps {
   photos: TitledPhoto[]
   initialIndex: number
+  /** Controls for the photo on screen. */
+  renderTools?: (photo: Photo) => ReactNode
   onClose: () => void
 }
 
@@ -36,20 +38,28 @@ function PhotoDetails({ photo, position }: { photo: Photo; position: string }): 
   )
 }
 
-function ReportPhotoViewer({ photos, initialIndex, onClose }: ViewerProps): ReactElement {
+export function ReportPhotoViewer({
+  photos,
+  initialIndex,
+  renderTools,
+  onClose,
+}: ViewerProps): ReactElement {
   const { t } = useTranslation()
-  const [index, setIndex] = useState(initialIndex)
+  const [selectedIndex, setSelectedIndex] = useState(initialIndex)
+  const index = Math.min(selectedIndex, photos.length - 1)
   const current = photos[index]
   return (
     <DarkFrame title={current?.title ?? ''} onClose={onClose}>
+      {/* The gallery keeps its own scroll offset, so it restarts when a photo is removed. */}
       <PhotoGallery
+        key={photos.length}
         photos={photos}
-        initialIndex={initialIndex}
+        initialIndex={index}
         getKey={({ photo }) => photo.id}
         renderPhoto={({ photo, title }, size) => (
           <ReportPhoto photo={photo} variant="original" label={title} style={size} />
         )}
-        onIndexChange={setIndex}
+        onIndexChange={setSelectedIndex}
       />
       {current && (
         <PhotoDetails
@@ -57,6 +67,7 @@ function ReportPhotoViewer({ photos, initialIndex, onClose }: ViewerProps): Reac
           position={t('reports.photo.position', { number: index + 1, total: photos.length })}
         />
       )}
+      {current && renderTools?.(current.photo)}
     </DarkFrame>
   )
 }

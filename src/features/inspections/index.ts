@@ -1,0 +1,7 @@
+export { ChecksScreen } from './checks/ChecksScreen'
+export { DetailsScreen } from './details/DetailsScreen'
+export { DraftsScreen } from './list/DraftsScreen'
+export { InspectionsTab } from './list/InspectionsTab'
+export { InspectionScreen } from './overview/InspectionScreen'
+export { RoomScreen } from './rooms/RoomScreen'
+export { StartScreen } from './start/StartScreen'

@@ -1,0 +1,55 @@
+import type { LucideIcon } from 'lucide-react-native'
+import AlarmSmoke from 'lucide-react-native/icons/alarm-smoke'
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import Gauge from 'lucide-react-native/icons/gauge'
+import KeyRound from 'lucide-react-native/icons/key-round'
+import LogIn from 'lucide-react-native/icons/log-in'
+import LogOut from 'lucide-react-native/icons/log-out'
+import type { Status } from '@domain/inspections/descriptions'
+import type { CheckKind, InspectionTemplate } from '@domain/inspections/enums'
+import type { Outline, OutlineCheck } from '@domain/inspections/outline'
+import type { Charge, TemplateRoom } from '@domain/inspections/types'
+import { LIABILITY_LABELS } from '@domain/inspections/wording'
+import { t } from '@/i18n'
+import { formatMoney } from '@/lib/money'
+
+export const TEMPLATE_ICONS: Record<InspectionTemplate, LucideIcon> = {
+  move_in: LogIn,
+  move_out: LogOut,
+  routine: CalendarCheck,
+  blank: ClipboardList,
+}
+
+export const CHECK_ICONS: Record<CheckKind, LucideIcon> = {
+  meter: Gauge,
+  key: KeyRound,
+  alarm: AlarmSmoke,
+}
+
+export function selectChecks(outline: Outline, kind: CheckKind): OutlineCheck[] {
+  return { meter: outline.meters, key: outline.keys, alarm: outline.alarms }[kind]
+}
+
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ')
+}
+
+export function formatSize(roomCount: number, entryCount: number): string {
+  return joinDetails(
+    t('inspections.roomCount', { count: roomCount }),
+    t('inspections.entryCount', { count: entryCount }),
+  )
+}
+
+export function formatTemplateSize(rooms: TemplateRoom[]): string {
+  return formatSize(rooms.length, rooms.flatMap((room) => room.elements).length)
+}
+
+export function listChargeStatuses({ liability, cost }: Charge, currency: string): Status[] {
+  const label = joinDetails(
+    liability && LIABILITY_LABELS[liability],
+    cost && formatMoney(cost, currency, true),
+  )
+  return label ? [{ label, tone: 'accent' }] : []
+}

@@ -1,0 +1,121 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import { memo, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import {
+  formatEntryName,
+  formatEntryTitle,
+  getBaselineLabel,
+} from '@domain/inspections/descriptions'
+import { CONDITIONS, type Condition } from '@domain/inspections/enums'
+import type { OutlineEntry } from '@domain/inspections/outline'
+import { getEntryState } from '@domain/inspections/summary'
+import { CLEANLINESS_LABELS, STATE_LABELS } from '@domain/inspections/wording'
+import { Card, IconButton } from '@/components/ui'
+import { getConditionTone } from '@/features/reports'
+import { useTheme } from '@/theme'
+import { ExpandableHeader } from '../controls/ExpandableHeader'
+import { SegmentedChoice } from '../controls/SegmentedChoice'
+import { useDraftScope } from '../draftScope'
+import { EarlierEvidence } from '../photos/EarlierEvidence'
+import { CameraButton } from '../photos/PhotoStrip'
+import { useRowEditor } from '../useRowEditor'
+import { EntryDetails } from './EntryDetails'
+import { EntrySummary } from './EntrySummary'
+import { showEntryMenu } from './entryActions'
+
+const CONDITION_SEGMENTS = CONDITIONS.map((value) => ({
+  value,
+  label: STATE_LABELS[value],
+  tone: getConditionTone(value),
+}))
+
+interface EntryCardProps {
+  item: OutlineEntry
+  /** The entry that was expanded last. */
+  isActive: boolean
+  onActivate: (entryId: string) => void
+}
+
+function useEarlierRating({ entry, before }: OutlineEntry): string | null {
+  const { t } = useTranslation()
+  const { baseline } = useDraftScope()
+  if (!baseline || entry.continues_id) return null
+  if (!before) return t('inspections.entry.added')
+  const values = [
+    STATE_LABELS[getEntryState(before)],
+    before.cleanliness && CLEANLINESS_LABELS[before.cleanliness],
+    before.quantity !== null && t('inspections.entry.quantityValue', { count: before.quantity }),
+  ]
+  const value = values.filter(Boolean).join(' · ')
+  return t('inspections.earlierValue', { label: getBaselineLabel(baseline), value })
+}
+
+export const EntryCard = memo(function EntryCard({
+  item,
+  isActive,
+  onActivate,
+}: EntryCardProps): ReactElement {
+  const { t } = useTranslation()
+  const { tw } = useTheme()
+  const scope = useDraftScope()
+  const { entry, before, beforePhotos, photos } = item
+  const { selectFields } = useRowEditor('inspection_entries', entry)
+  const earlierRating = useEarlierRating(item)
+  const [isExpanded, setIsExpanded] = useState(false)
+  const name = formatEntryName(entry)
+  const parent = { id: entry.id, name, photos }
+  const isEditing = isExpanded && scope.canEdit
+
+  function expandCard(): void {
+    setIsExpanded(true)
+    onActivate(entry.id)
+  }
+
+  function rateEntry(condition: Condition | null): void {
+    selectFields({ condition, is_missing: false })
+    // A change, or a defect with nothing to compare it with, calls for a note and a photo.
+    const needsEvidence = before?.condition
+      ? condition !== before.condition
+      : condition === 'poor' || condition === 'damaged'
+    if (condition && needsEvidence) expandCard()
+  }
+
+  return (
+    <Card isHighlighted={isActive && isExpanded} style={tw`gap-2 pt-2`}>
+      <ExpandableHeader
+        title={formatEntryTitle(item)}
+        subtitle={earlierRating}
+        isExpanded={isExpanded}
+        onToggle={() => (isExpanded ? setIsExpanded(false) : expandCard())}
+      >
+        {isEditing && (
+          <IconButton
+            icon={Ellipsis}
+            label={t('inspections.actionsFor', { name })}
+            onPress={() => showEntryMenu(scope, item)}
+          />
+        )}
+        {scope.canEdit && !isExpanded && <CameraButton parent={parent} />}
+      </ExpandableHeader>
+      {scope.canEdit && !entry.continues_id && (
+        <SegmentedChoice
+          label={t('inspections.entry.conditionOf', { name })}
+          segments={CONDITION_SEGMENTS}
+          value={entry.condition}
+          onChange={rateEntry}
+        />
+      )}
+      <EarlierEvidence
+        name={name}
+        note={before?.note}
+        photos={beforePhotos}
+        isCompact={!isExpanded}
+      />
+      {isEditing ? (
+        <EntryDetails item={item} parent={parent} />
+      ) : (
+        <EntrySummary entry={entry} parent={parent} isCompact={!isExpanded} />
+      )}
+    </Card>
+  )
+})
