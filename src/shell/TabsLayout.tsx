@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactElement } from 'react'
-import { useInboxBadgeCount } from '@/features/inbox'
 import { useAlertBadgeCount } from '@/features/alerts'
+import { useInboxBadgeCount } from '@/features/inbox'
 import { TabBar } from './TabBar'
 
 export function TabsLayout(): ReactElement {
