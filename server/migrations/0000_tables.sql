@@ -373,6 +373,7 @@ CREATE TABLE "scans" (
 	"user_id" uuid NOT NULL,
 	"storage_key" uuid,
 	"mime" "mime_type" NOT NULL,
+	"size_bytes" integer NOT NULL,
 	"status" "scan_status" NOT NULL,
 	"extracted" jsonb,
 	"error" "scan_failure_reason",

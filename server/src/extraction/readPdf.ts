@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url'
 import { createCanvas } from '@napi-rs/canvas'
 import {
   getDocument,
+  GlobalWorkerOptions,
   OPS,
   Util,
   VerbosityLevel,
@@ -19,6 +20,9 @@ const MAX_SCANNED_PAGE_COUNT = 3
 const MIN_TEXT_LAYER_LENGTH = 20
 const RASTER_EDGE = 2000
 const INVISIBLE_TEXT_MODE = 3
+
+// Under tsx, loading the unminified parser takes 100 MB more.
+GlobalWorkerOptions.workerSrc = import.meta.resolve('pdfjs-dist/legacy/build/pdf.worker.min.mjs')
 
 /** A page is its text layer if it was born digital, and otherwise its pixels. */
 export type PdfPage = { boxes: TextBox[] } | { image: Sharp }

@@ -8,5 +8,8 @@ import { loadOcrEngine } from './ocr/engine'
 sharp.cache(false)
 sharp.concurrency(1)
 
+// tsx turns source maps on, and those of PDF.js take 80 MB.
+process.setSourceMapsEnabled(false)
+
 const engine = await loadOcrEngine()
 workerpool.worker({ extract: (request: ExtractionRequest) => extractReceipt(engine, request) })

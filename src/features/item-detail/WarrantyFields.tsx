@@ -6,7 +6,13 @@ import { ChoiceField, DateField, FormTextField } from '@/components/ui'
 import { formatDate, getToday } from '@/lib/dates'
 import { toWarrantyFields, WARRANTY_CHOICES, type ItemFormControl } from './itemFormSchema'
 
-export function WarrantyFields({ control }: { control: ItemFormControl }): ReactElement {
+interface WarrantyFieldsProps {
+  /** Omit it inside a `FormProvider` whose form has `warranty` and `purchase_date`. */
+  control?: ItemFormControl
+  warning?: string
+}
+
+export function WarrantyFields({ control, warning }: WarrantyFieldsProps): ReactElement {
   const { t } = useTranslation()
   const [warranty, purchaseDate] = useWatch({ control, name: ['warranty', 'purchase_date'] })
   const choice = useController({ control, name: 'warranty.choice' })
@@ -32,7 +38,7 @@ export function WarrantyFields({ control }: { control: ItemFormControl }): React
         }))}
         value={warranty.choice}
         onChange={choice.field.onChange}
-        warning={monthCount !== null && !purchaseDate ? t('items.warranty.dateNeeded') : undefined}
+        warning={monthCount !== null && !purchaseDate ? t('items.warranty.dateNeeded') : warning}
         hint={
           computedEnd
             ? t(`items.warranty.${endKey}`, { date: formatDate(computedEnd, 'long') })

@@ -2,3 +2,5 @@
 // feature of their own so that those imports form no cycle.
 export { EditItemScreen, NewItemScreen } from './formScreens'
 export { ItemScreen } from './ItemScreen'
+export { toWarrantyFields, toWarrantyValues, warrantySchema } from './itemFormSchema'
+export { WarrantyFields } from './WarrantyFields'

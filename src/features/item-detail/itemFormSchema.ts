@@ -25,7 +25,7 @@ const PRESET_MONTHS: Partial<Record<WarrantyChoice, number>> = {
   fiveYears: 60,
 }
 
-const warrantySchema = z
+export const warrantySchema = z
   .object({ choice: z.enum(WARRANTY_CHOICES), months: z.string(), endDate: z.string().nullable() })
   .refine(({ choice, months }) => choice !== 'months' || isValidMonthCount(months), {
     path: ['months'],
@@ -60,6 +60,14 @@ function getWarrantyChoice(fields: ItemFields): WarrantyChoice {
   return (
     WARRANTY_CHOICES.find((choice) => PRESET_MONTHS[choice] === fields.warranty_months) ?? 'months'
   )
+}
+
+export function toWarrantyValues(fields: ItemFields): WarrantyValues {
+  return {
+    choice: getWarrantyChoice(fields),
+    months: fields.warranty_months?.toString() ?? '',
+    endDate: fields.warranty_end ?? null,
+  }
 }
 
 export interface ItemFormResult {
@@ -101,11 +109,7 @@ export function toFormValues({ fields, attachments }: ItemFormResult): ItemFormV
     purchase_date: fields.purchase_date ?? null,
     price: formatAmountInput(fields.price),
     currency: fields.currency,
-    warranty: {
-      choice: getWarrantyChoice(fields),
-      months: fields.warranty_months?.toString() ?? '',
-      endDate: fields.warranty_end ?? null,
-    },
+    warranty: toWarrantyValues(fields),
     serial: fields.serial ?? '',
     model_number: fields.model_number ?? '',
     seller: fields.seller ?? '',

@@ -55,6 +55,7 @@ export const Scan = defineComponent(
     user_id: Id,
     storage_key: allowNull(Id),
     mime: defineEnum(ALLOWED_MIME_TYPES),
+    size_bytes: Type.Integer(),
     status: Status,
     extracted: allowNull(Extraction),
     error: FailureReason,

@@ -25,11 +25,13 @@ export async function createScan(
   if (existingScan) return existingScan
 
   const files = await authoriseFileReferences(context, [storageKey])
+  const file = requireFound(files.get(storageKey), 'file', storageKey)
   return insertScan(transaction, {
     id,
     user_id: user.id,
     storage_key: storageKey,
-    mime: requireFound(files.get(storageKey), 'file', storageKey).mime,
+    mime: file.mime,
+    size_bytes: file.size_bytes,
     status: 'queued',
     created_at: clampEditTime(captureTime, now),
     updated_at: now,

@@ -1,4 +1,4 @@
-import { index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { index, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { SCAN_FAILURE_REASONS, SCAN_STATUSES } from '@domain/scans'
 import { instant } from '@/database/columns'
 import { users } from '@/modules/accounts/tables'
@@ -18,6 +18,7 @@ export const scans = pgTable(
     // Null once saved: the file then belongs to the document, and follows its property's access.
     storage_key: uuid().references(() => files.id),
     mime: mimeType().notNull(),
+    size_bytes: integer().notNull(),
     status: scanStatus().notNull(),
     extracted: jsonb().$type<Extraction>(),
     error: scanFailureReason(),

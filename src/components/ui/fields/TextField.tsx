@@ -72,7 +72,8 @@ export function TextField({
 }
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
-  control: Control<Values, unknown, Output>
+  /** Optional inside a `FormProvider`. */
+  control?: Control<Values, unknown, Output>
   name: FieldPath<Values>
 }
 
