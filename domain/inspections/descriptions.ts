@@ -8,13 +8,14 @@ import {
   METER_TYPE_LABELS,
   PARTY_ROLE_LABELS,
   STATE_LABELS,
+  STATE_TONES,
   TEMPLATE_LABELS,
   TEST_RESULT_LABELS,
 } from './wording'
 
 // What the app, the PDF and the review page say about a report's rows, apart from any layout.
 
-export type StatusTone = 'success' | 'accent' | 'warning' | 'danger' | 'neutral'
+export type StatusTone = 'success' | 'accent' | 'warning' | 'danger' | 'secondary'
 
 export interface Status {
   label: string
@@ -30,19 +31,10 @@ export interface LabelledValue {
 
 export const ENTRY_STATES = [...CONDITIONS, 'missing', 'not_inspected'] as const
 
-export const STATE_TONES: Record<EntryState, StatusTone> = {
-  good: 'success',
-  fair: 'accent',
-  poor: 'warning',
-  damaged: 'danger',
-  missing: 'danger',
-  not_inspected: 'neutral',
-}
-
 const TEST_RESULT_TONES = {
   working: 'success',
   not_working: 'danger',
-  not_tested: 'neutral',
+  not_tested: 'secondary',
 } as const
 
 export function formatEntryName(entry: Entry): string {
@@ -77,10 +69,10 @@ export function listEntryDetails({ cleanliness, quantity }: Entry): Status[] {
     const isUnclean = cleanliness === 'needs_cleaning' || cleanliness === 'dirty'
     details.push({
       label: CLEANLINESS_LABELS[cleanliness],
-      tone: isUnclean ? 'warning' : 'neutral',
+      tone: isUnclean ? 'warning' : 'secondary',
     })
   }
-  if (quantity !== null) details.push({ label: `Quantity ${quantity}`, tone: 'neutral' })
+  if (quantity !== null) details.push({ label: `Quantity ${quantity}`, tone: 'secondary' })
   return details
 }
 
@@ -94,7 +86,7 @@ export function listStateCounts({ countsByState }: ReportSummary): Status[] {
 
 export function getCheckStatus({ check, unreturnedCount }: OutlineCheck): Status | null {
   if (check.kind === 'meter') {
-    return check.reading === null ? { label: 'Not read', tone: 'neutral' } : null
+    return check.reading === null ? { label: 'Not read', tone: 'secondary' } : null
   }
   if (check.kind === 'alarm') {
     const result = check.test_result ?? 'not_tested'

@@ -1,30 +1,18 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
-import {
-  getStateStatus,
-  STATE_TONES,
-  type Status,
-  type StatusTone,
-} from '@domain/inspections/descriptions'
+import { getStateStatus, type Status } from '@domain/inspections/descriptions'
 import type { EntryState } from '@domain/inspections/summary'
+import { STATE_TONES } from '@domain/inspections/wording'
 import { StatusChip } from '@/components/ui'
 import { useTheme, type Tone } from '@/theme'
 
-function toThemeTone(tone: StatusTone): Tone {
-  return tone === 'neutral' ? 'secondary' : tone
-}
-
 export function getConditionTone(state: EntryState): Tone {
-  return toThemeTone(STATE_TONES[state])
-}
-
-export function ReportChip({ status }: { status: Status }): ReactElement {
-  return <StatusChip label={status.label} tone={toThemeTone(status.tone)} />
+  return STATE_TONES[state]
 }
 
 /** `state` is a condition, or `getEntryState(entry)`. */
 export function ConditionChip({ state }: { state: EntryState }): ReactElement {
-  return <ReportChip status={getStateStatus(state)} />
+  return <StatusChip {...getStateStatus(state)} />
 }
 
 export function ChipList({ statuses }: { statuses: Status[] }): ReactNode {
@@ -33,7 +21,7 @@ export function ChipList({ statuses }: { statuses: Status[] }): ReactNode {
   return (
     <View style={tw`flex-row flex-wrap gap-1.5`}>
       {statuses.map((status) => (
-        <ReportChip key={status.label} status={status} />
+        <StatusChip key={status.label} {...status} />
       ))}
     </View>
   )

@@ -12,7 +12,7 @@ import { formatMoney } from '@/lib/money'
 import type { Report } from './report'
 
 export interface ReportStat extends LabelledValue {
-  tone?: Exclude<StatusTone, 'neutral'>
+  tone?: StatusTone
 }
 
 /** The time on the clock where the photo was taken, whatever the device's time zone. */
@@ -43,7 +43,7 @@ export function describeSize({ summary }: Report): string {
 export function listChargeStatuses({ liability, cost }: Charge, currency: string): Status[] {
   const statuses: Status[] = []
   if (liability) statuses.push({ label: t(`reports.liabilities.${liability}`), tone: 'accent' })
-  if (cost) statuses.push({ label: formatMoney(cost, currency, true), tone: 'neutral' })
+  if (cost) statuses.push({ label: formatMoney(cost, currency, true), tone: 'secondary' })
   return statuses
 }
 

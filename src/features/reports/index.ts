@@ -1,5 +1,4 @@
 export { ChangesScreen } from './ChangesScreen'
-export { ConditionChip, getConditionTone } from './chips'
 export { ChipList, ConditionChip, getConditionTone } from './chips'
 export { createDraft, type NewDraft } from './draftMutations'
 export { FinalReportScreen } from './final/FinalReportScreen'

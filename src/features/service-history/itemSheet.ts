@@ -48,7 +48,7 @@ function renderSummary({ item, property, today }: ItemSheet): SafeHtml {
       <div>
         <h1>${item.name}</h1>
         <p class="secondary">${t('services.sheet.prepared', { date: formatDate(today, 'long') })}</p>
-        <p class="status">${renderChip({ label: warranty, tone: isCovered ? 'success' : 'neutral' })}</p>
+        <p class="status">${renderChip({ label: warranty, tone: isCovered ? 'success' : 'secondary' })}</p>
       </div>
       ${item.photo_key && html`<div class="thumbnail">${renderPhoto({ storageKey: item.photo_key, isOptional: true })}</div>`}
     </div>

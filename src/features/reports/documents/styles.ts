@@ -14,7 +14,7 @@ export const REPORT_STYLES = `
 .new-page > h2:first-child { padding-top: 0 }
 .bar { display: flex; gap: 1.5pt; height: 7pt; margin: 12pt 0 7pt; border-radius: 4pt; overflow: hidden }
 .bar > * { min-width: 3pt; background: currentColor }
-.bar .neutral { color: ${colors.outline} }
+.bar .secondary { color: ${colors.outline} }
 .room { border-bottom: 1.5pt solid ${colors.accent}; margin-bottom: 6pt; padding-bottom: 4pt }
 .room .number { color: ${colors.accent} }
 .subheading { padding: 14pt 0 4pt }

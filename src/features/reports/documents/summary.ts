@@ -6,10 +6,10 @@ import {
   getStateStatus,
   listEntryDetails,
   listStateCounts,
-  STATE_TONES,
 } from '@domain/inspections/descriptions'
 import type { OutlineCheck, OutlineEntry } from '@domain/inspections/outline'
 import type { Charge } from '@domain/inspections/types'
+import { STATE_TONES } from '@domain/inspections/wording'
 import { prependHeading, renderChip, renderStats } from '@/features/pdf'
 import { t } from '@/i18n'
 import { formatMoney } from '@/lib/money'

@@ -8,10 +8,10 @@ import {
 } from '@domain/inspections/descriptions'
 import type { OutlineEntry } from '@domain/inspections/outline'
 import type { Entry, Photo } from '@domain/inspections/types'
-import { Card, Text, Touchable } from '@/components/ui'
+import { Card, StatusChip, Text, Touchable } from '@/components/ui'
 import { formatDate } from '@/lib/dates'
 import { useTheme } from '@/theme'
-import { ChipList, ReportChip } from '../chips'
+import { ChipList } from '../chips'
 import { listChargeStatuses } from '../format'
 import type { Report } from '../report'
 import { ReportPhoto } from '../ReportPhoto'
@@ -69,7 +69,7 @@ function Side({
       {children}
       <View style={tw`flex-row flex-wrap items-center justify-between gap-1`}>
         {entry ? (
-          <ReportChip status={getEntryStatus(entry)} />
+          <StatusChip {...getEntryStatus(entry)} />
         ) : (
           <Text variant="detail">{t('reports.changeKinds.added')}</Text>
         )}

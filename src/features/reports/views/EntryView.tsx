@@ -11,10 +11,10 @@ import {
 } from '@domain/inspections/descriptions'
 import type { OutlineCheck, OutlineEntry } from '@domain/inspections/outline'
 import type { Photo } from '@domain/inspections/types'
-import { Text } from '@/components/ui'
+import { StatusChip, Text } from '@/components/ui'
 import { EntryComments } from '@/features/reviews'
 import { useTheme } from '@/theme'
-import { ChipList, ReportChip } from '../chips'
+import { ChipList } from '../chips'
 import { listChargeStatuses } from '../format'
 import type { Report } from '../report'
 import { PhotoStrip } from './PhotoStrip'
@@ -42,7 +42,7 @@ function RowHeader({
         <Text variant="strong">{title}</Text>
         {!!detail && <Text variant="detail">{detail}</Text>}
       </View>
-      {status && <ReportChip status={status} />}
+      {status && <StatusChip {...status} />}
     </View>
   )
 }

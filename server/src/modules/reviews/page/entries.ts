@@ -1,31 +1,27 @@
 import { html, type SafeHtml } from '@domain/html'
+import { formatEntryTitle, listEntryDetails } from '@domain/inspections/descriptions'
 import type { OutlineEntry, OutlineRoom } from '@domain/inspections/outline'
 import { getEntryState } from '@domain/inspections/summary'
 import type { Entry, Photo } from '@domain/inspections/types'
-import { CHANGE_LABELS, CLEANLINESS_LABELS, STATE_LABELS } from '@domain/inspections/wording'
+import { CHANGE_LABELS, STATE_LABELS } from '@domain/inspections/wording'
 import { renderThread } from './comments'
 import { formatDate } from './format'
 import {
   renderChargeChips,
-  renderChip,
   renderNote,
   renderPhotos,
   renderSection,
   renderStateChip,
+  renderStatus,
 } from './parts'
 import type { ReviewView } from './view'
-
-export function formatEntryTitle({ number, entry }: OutlineEntry): string {
-  return `${number} ${entry.element}${entry.continues_id ? ' (continued)' : ''}`
-}
 
 function renderTitle({ number, entry }: OutlineEntry): SafeHtml {
   return html`<h3>${number} <bdi>${entry.element}</bdi>${entry.continues_id && ' (continued)'}</h3>`
 }
 
-function renderDetailChips({ cleanliness, quantity }: Entry): SafeHtml {
-  const tone = cleanliness === 'needs_cleaning' || cleanliness === 'dirty' ? 'warning' : 'secondary'
-  return html`${cleanliness && renderChip(CLEANLINESS_LABELS[cleanliness], tone)}${quantity !== null && renderChip(`Quantity ${quantity}`, 'secondary')}`
+function renderDetailChips(entry: Entry): SafeHtml[] {
+  return listEntryDetails(entry).map(renderStatus)
 }
 
 function renderSide(view: ReviewView, label: string, entry: Entry, photos: Photo[]): SafeHtml {

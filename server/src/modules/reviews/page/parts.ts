@@ -1,20 +1,24 @@
 import { html, type SafeHtml } from '@domain/html'
+import { getStateStatus, type Status, type StatusTone } from '@domain/inspections/descriptions'
 import { computePhotoGeometry } from '@domain/inspections/photoGeometry'
 import type { EntryState } from '@domain/inspections/summary'
 import type { Charge, Photo } from '@domain/inspections/types'
-import { LIABILITY_LABELS, STATE_LABELS, STATE_TONES } from '@domain/inspections/wording'
+import { LIABILITY_LABELS } from '@domain/inspections/wording'
 import { formatInstant, formatMoney, formatPhotoTime } from './format'
 import type { ReviewView } from './view'
 
-export type Tone = 'success' | 'accent' | 'warning' | 'danger' | 'secondary'
 export type Fact = [label: string, value: SafeHtml | string | number | null | false]
 
-export function renderChip(label: string, tone: Tone): SafeHtml {
+export function renderChip(label: string, tone: StatusTone): SafeHtml {
   return html`<span class="chip ${tone}">${label}</span>`
 }
 
+export function renderStatus({ label, tone }: Status): SafeHtml {
+  return renderChip(label, tone)
+}
+
 export function renderStateChip(state: EntryState): SafeHtml {
-  return renderChip(STATE_LABELS[state], STATE_TONES[state])
+  return renderStatus(getStateStatus(state))
 }
 
 export function renderChargeChips(view: ReviewView, { liability, cost }: Charge): SafeHtml {

@@ -1,13 +1,13 @@
 import { html, type SafeHtml } from '@domain/html'
-import { CONDITIONS, LIABILITIES } from '@domain/inspections/enums'
-import { summariseReport, type ReportSummary } from '@domain/inspections/summary'
 import {
-  LIABILITY_LABELS,
-  PARTY_ROLE_LABELS,
-  STATE_DEFINITIONS,
-  STATE_LABELS,
-  STATE_TONES,
-} from '@domain/inspections/wording'
+  ENTRY_STATES,
+  formatAttendees,
+  listCostTotals,
+  listStateCounts,
+  type StatusTone,
+} from '@domain/inspections/descriptions'
+import { summariseReport, type ReportSummary } from '@domain/inspections/summary'
+import { STATE_DEFINITIONS } from '@domain/inspections/wording'
 import type { PageContent } from '@/http/page'
 import { renderChecks } from './checks'
 import { renderChanges, renderRoom } from './entries'
@@ -18,17 +18,15 @@ import {
   renderNote,
   renderSection,
   renderStateChip,
+  renderStatus,
   renderTime,
   type Fact,
-  type Tone,
 } from './parts'
 import { renderRecord, renderResponse, renderSignatures } from './record'
 import { buildStyles } from './styles'
 import type { ReviewView } from './view'
 
-const ENTRY_STATES = [...CONDITIONS, 'missing', 'not_inspected'] as const
-
-function renderFigure(value: string | number, label: string, tone?: Tone): SafeHtml {
+function renderFigure(value: string | number, label: string, tone?: StatusTone): SafeHtml {
   return html`<p><b class="figure ${tone}">${value}</b><span class="secondary">${label}</span></p>`
 }
 
@@ -78,22 +76,15 @@ function renderIntroduction({ link, isOpen, isSuperseded }: ReviewView): SafeHtm
   </div>`
 }
 
-function listCostFacts({ costs }: ReportSummary, currency: string): Fact[] {
-  const renderCost = (amount: string): SafeHtml | false =>
-    Number(amount) > 0 && html`<span class="figure">${formatMoney(amount, currency)}</span>`
-  return [
-    ...LIABILITIES.map((key): Fact => [`Cost: ${LIABILITY_LABELS[key]}`, renderCost(costs[key])]),
-    ['Cost: not assigned', renderCost(costs.unassigned)],
-    ['Total cost', renderCost(costs.total)],
-  ]
+function listCostFacts(summary: ReportSummary, currency: string): Fact[] {
+  return listCostTotals(summary).map(({ label, amount }) => [
+    label,
+    html`<span class="figure">${formatMoney(amount, currency)}</span>`,
+  ])
 }
 
 function renderSummary({ snapshot }: ReviewView, summary: ReportSummary): SafeHtml {
   const { baseline, attendees } = snapshot
-  const stateChips = ENTRY_STATES.filter((state) => summary.countsByState[state] > 0).map((state) =>
-    renderChip(`${summary.countsByState[state]} ${STATE_LABELS[state]}`, STATE_TONES[state]),
-  )
-  const attendeeNames = attendees.map(({ name, role }) => `${name} (${PARTY_ROLE_LABELS[role]})`)
   const definitions = ENTRY_STATES.map(
     (state) => html`<p>${renderStateChip(state)} ${STATE_DEFINITIONS[state]}</p>`,
   )
@@ -101,11 +92,11 @@ function renderSummary({ snapshot }: ReviewView, summary: ReportSummary): SafeHt
     'summary',
     'Summary',
     html`<div class="card">
-      <div class="chips">${stateChips}</div>
+      <div class="chips">${listStateCounts(summary).map(renderStatus)}</div>
       ${renderFacts([
         ['Inspected on', formatDate(snapshot.date)],
         ['Inspected by', snapshot.inspector_name],
-        ['Attended by', attendeeNames.join(', ')],
+        ['Attended by', formatAttendees(attendees)],
         ['Compared with', baseline && `${baseline.title}, ${formatDate(baseline.date)}`],
         ['Keys not returned', summary.unreturnedKeyCount > 0 && summary.unreturnedKeyCount],
         ...listCostFacts(summary, snapshot.currency),

@@ -1,7 +1,7 @@
+import { getBaselineLabel } from '@domain/inspections/descriptions'
 import { buildOutline, type Outline } from '@domain/inspections/outline'
 import { parseSnapshot } from '@domain/inspections/snapshot'
 import type { Snapshot } from '@domain/inspections/types'
-import { TEMPLATE_LABELS } from '@domain/inspections/wording'
 import { getReviewAccess } from '@domain/reviews'
 import type { Configuration } from '@/configuration'
 import type { Dependencies } from '@/dependencies'
@@ -69,7 +69,7 @@ export async function loadReviewView(
     record,
     snapshot,
     outline: buildOutline(snapshot),
-    baselineLabel: baseline?.template === 'move_in' ? TEMPLATE_LABELS.move_in : 'Earlier',
+    baselineLabel: getBaselineLabel(baseline),
     cover,
     pdf,
     comments,
