@@ -1,6 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { lightFormat } from 'date-fns/lightFormat'
-import { parseISO } from 'date-fns/parseISO'
 
 // A calendar date is a `YYYY-MM-DD` string. It is formatted in UTC, so no time zone can shift it.
 const dateFormats = {
@@ -32,10 +30,6 @@ export function toCalendarDate(instant: Date | string): string {
 
 export function getToday(): string {
   return toCalendarDate(new Date())
-}
-
-export function countDaysBetween(startDate: string, endDate: string): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate))
 }
 
 export function formatDate(date: string, style: keyof typeof dateFormats = 'short'): string {

@@ -13,6 +13,7 @@ import {
   showToast,
   useDiscardGuard,
 } from '@/components/ui'
+import { useReminderPermissionPrompt } from '@/features/alerts'
 import { AttachmentsField } from '@/features/documents'
 import { RoomField } from '@/features/items'
 import { LabelField } from '@/features/labels'
@@ -45,6 +46,7 @@ export function ItemForm({
     resolver: zodResolver(itemFormSchema),
     defaultValues: toFormValues(initialResult),
   })
+  const promptForReminders = useReminderPermissionPrompt()
   const allowLeaving = useDiscardGuard(formState.isDirty)
   const { name, model_number: modelNumber, seller, notes } = initialResult.fields
 
@@ -53,6 +55,7 @@ export function ItemForm({
       const itemId = await onSave(result)
       allowLeaving()
       onSaved(itemId)
+      if (result.fields.warranty_end || result.fields.warranty_months) await promptForReminders()
     },
     // A picker cannot take the focus, so its error may be scrolled out of view.
     ({ warranty }) => warranty?.endDate?.message && showToast(warranty.endDate.message, 'error'),

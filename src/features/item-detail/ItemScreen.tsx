@@ -1,11 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router'
+import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import Copy from 'lucide-react-native/icons/copy'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
+import Share from 'lucide-react-native/icons/share'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import {
   Button,
   goBack,
@@ -14,19 +17,26 @@ import {
   ScrollScreen,
   showMenu,
   showToast,
+  StatusChip,
   UpdatedAt,
 } from '@/components/ui'
 import { confirmDeletion, deleteItem } from '@/features/items'
+import { ItemServiceSection, useShareItemSheet } from '@/features/service-history'
 import { useSyncRefreshControl } from '@/features/sync-status'
 import { useAccount, useLiveQuery } from '@/session'
+import { listUnsentIds } from '@/sync/queries'
+import { useTheme } from '@/theme'
 import { ItemAttachments, ItemFacts, ItemHeading } from './itemSections'
 import { findItemDetail, type ItemDetail } from './queries'
 import { WarrantyCard } from './WarrantyCard'
 
 function LoadedItemScreen({ item, property, documents }: ItemDetail): ReactElement {
   const { t } = useTranslation()
+  const { tw } = useTheme()
   const account = useAccount()
   const refreshControl = useSyncRefreshControl()
+  const isUnsent = useLiveQuery(listUnsentIds, 'items')?.includes(item.id)
+  const shareItemSheet = useShareItemSheet()
   const canEdit = property.permissions.includes('edit_records')
   const openEditor = (): void => router.push(`/items/${item.id}/edit`)
 
@@ -54,6 +64,11 @@ function LoadedItemScreen({ item, property, documents }: ItemDetail): ReactEleme
       refreshControl={refreshControl}
       actions={
         <>
+          <IconButton
+            icon={Share}
+            label={t('items.detail.share')}
+            onPress={() => shareItemSheet(item)}
+          />
           {canEdit && <IconButton icon={Pencil} label={t('common.edit')} onPress={openEditor} />}
           {canEdit && (
             <IconButton icon={Ellipsis} label={t('common.moreActions')} onPress={openMenu} />
@@ -73,8 +88,14 @@ function LoadedItemScreen({ item, property, documents }: ItemDetail): ReactEleme
       <ItemHeading item={item} />
       <WarrantyCard item={item} onEdit={canEdit ? openEditor : undefined} />
       <ItemFacts item={item} property={property} />
+      <ItemServiceSection item={item} />
       <ItemAttachments item={item} documents={documents} canEdit={canEdit} />
       <UpdatedAt instant={item.updated_at} />
+      {isUnsent && (
+        <View style={tw`items-center`}>
+          <StatusChip icon={CloudUpload} label={t('common.waitingToSync')} />
+        </View>
+      )}
     </ScrollScreen>
   )
 }

@@ -12,7 +12,8 @@ import { getWarrantyStatus, type WarrantyStatus } from '@domain/warranty'
 import type { Schemas } from '@/api/types'
 import { Button, Card, ProgressBar, StatusChip, Text } from '@/components/ui'
 import { describeTimeLeft, WARRANTY_TONES } from '@/features/items'
-import { formatDate, getToday } from '@/lib/dates'
+import { formatDate } from '@/lib/dates'
+import { useToday } from '@/lib/useToday'
 import { useTheme } from '@/theme'
 
 const STATUS_ICONS: Record<WarrantyStatus, LucideIcon> = {
@@ -32,7 +33,7 @@ interface WarrantyCardProps {
 export function WarrantyCard({ item, onEdit }: WarrantyCardProps): ReactElement {
   const { t } = useTranslation()
   const { tw } = useTheme()
-  const today = getToday()
+  const today = useToday()
   const status = getWarrantyStatus(item, today)
   const tone = WARRANTY_TONES[status]
   const { purchase_date: startDate, effective_warranty_end: endDate } = item

@@ -10,7 +10,7 @@ import type { Schemas } from '@/api/types'
 import { Button, EmptyState, Footer, RowGroupCell, SectionHeader, Skeleton } from '@/components/ui'
 import { useSyncRefreshControl } from '@/features/sync-status'
 import { toggleElement } from '@/lib/arrays'
-import { getToday } from '@/lib/dates'
+import { useToday } from '@/lib/useToday'
 import { useGrowingLimit, useLiveQuery } from '@/session'
 import { listUnsentIds } from '@/sync/queries'
 import { useTheme } from '@/theme'
@@ -31,7 +31,7 @@ export function ItemsTab({ property }: { property: Schemas['Property'] }): React
   const { limit, growLimit } = useGrowingLimit()
 
   const { grouping, status, searchText } = options
-  const filter = { propertyId: property.id, status, searchText, today: getToday() }
+  const filter = { propertyId: property.id, status, searchText, today: useToday() }
   const list = useLiveQuery(listItemEntries, filter, grouping, limit)
   const itemCount = useLiveQuery(countItemsUpTo, property.id, MIN_SEARCHABLE_COUNT)
   const unsentIds = useLiveQuery(listUnsentIds, 'items')

@@ -46,8 +46,6 @@ export const documents = {
     title: 'Link to items',
     search: 'Search items',
     noItems: 'This property has no items yet.',
-    count_one: '1 item',
-    count_other: '{{count, number}} items',
   },
   deleteTitle: 'Delete “{{title}}”?',
   deleteMessage:
