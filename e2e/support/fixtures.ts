@@ -4,11 +4,11 @@ import { createPhone } from './phone'
 export { expect }
 
 export const test = baseTest.extend({
-  /** `openPhone(user, path)` opens a new device, signed in when `user` is given. */
+  /** `openPhone(user, path, options)` opens a new device, signed in when `user` is given. `now` sets its clock. */
   openPhone: async ({ browser }, provide) => {
     const contexts = []
     const crashes = []
-    await provide(async (user, path = '/', contextOptions = {}) => {
+    await provide(async (user, path = '/', { now, ...contextOptions } = {}) => {
       const localStorage = user
         ? [{ name: 'secure.session', value: JSON.stringify(user.session) }]
         : []
@@ -18,6 +18,7 @@ export const test = baseTest.extend({
         ...contextOptions,
       })
       contexts.push(context)
+      if (now) await context.clock.setSystemTime(now)
       const phone = createPhone(await context.newPage())
       phone.page.on('pageerror', (error) => crashes.push(error.stack ?? error.message))
       await phone.open(path)
