@@ -14,12 +14,23 @@ async function listReminders(phone) {
 
 async function createAlertingInventory() {
   const inventory = await createInventory()
-  const daysLeftByName = { Dishwasher: -40, 'Tumble dryer': 5, 'Combi boiler': 23, 'Built-in oven': 61 }
+  const daysLeftByName = {
+    Dishwasher: -40,
+    'Tumble dryer': 5,
+    'Combi boiler': 23,
+    'Built-in oven': 61,
+  }
   const items = {}
   for (const [name, daysLeft] of Object.entries(daysLeftByName)) {
-    items[name] = await inventory.createItem({ name, warranty_end: addCalendarDays(TODAY, daysLeft) })
+    items[name] = await inventory.createItem({
+      name,
+      warranty_end: addCalendarDays(TODAY, daysLeft),
+    })
   }
-  for (const [title, daysLeft] of [['Gas safety check', -6], ['Filter change', 12]]) {
+  for (const [title, daysLeft] of [
+    ['Gas safety check', -6],
+    ['Filter change', 12],
+  ]) {
     await inventory.user.call('POST', `${inventory.path}/service-schedules`, {
       item_id: items['Combi boiler'].id,
       title,
@@ -30,7 +41,9 @@ async function createAlertingInventory() {
   return inventory
 }
 
-test('acceptance 5: a warranty that ends in 31 days gets its reminders and is listed', async ({ openPhone }) => {
+test('acceptance 5: a warranty that ends in 31 days gets its reminders and is listed', async ({
+  openPhone,
+}) => {
   const { user, path } = await createInventory()
   const phone = await openPhone(user, path, { now: NOW })
   await phone.tap('Add item')
@@ -48,7 +61,9 @@ test('acceptance 5: a warranty that ends in 31 days gets its reminders and is li
   await expect(phone.getControl(/Combi boiler.*31 days left/)).toBeVisible()
 })
 
-test('keeps the nearest 60 reminders of 500 items at 09:00 across a clock change', async ({ openPhone }) => {
+test('keeps the nearest 60 reminders of 500 items at 09:00 across a clock change', async ({
+  openPhone,
+}) => {
   const { user, property } = await createInventory()
   await queryServerDatabase(
     `insert into items (id, property_id, name, currency, warranty_end, created_at, updated_at)
@@ -58,10 +73,12 @@ test('keeps the nearest 60 reminders of 500 items at 09:00 across a clock change
   )
   const phone = await openPhone(user, '/alerts', { now: NOW })
   await phone.tap(/^Turn on reminders/)
-  const expectedDates = Array.from({ length: 60 }, (_, index) => addCalendarDays(TODAY, index + 1)).map(
-    (day) => `${day}T${day < '2027-03-28' ? '09' : '08'}:00:00.000Z`,
-  )
-  await expect.poll(async () => (await listReminders(phone)).map(({ date }) => date)).toEqual(expectedDates)
+  const expectedDates = Array.from({ length: 60 }, (_, index) =>
+    addCalendarDays(TODAY, index + 1),
+  ).map((day) => `${day}T${day < '2027-03-28' ? '09' : '08'}:00:00.000Z`)
+  await expect
+    .poll(async () => (await listReminders(phone)).map(({ date }) => date))
+    .toEqual(expectedDates)
 })
 
 test('lists the same alerts as the API', async ({ openPhone }) => {
@@ -111,6 +128,8 @@ test('opens the item of a tapped reminder', async ({ openPhone }) => {
   const phone = await openPhone(user, '/alerts', { now: NOW })
   await phone.tap(/^Turn on reminders/)
   await expect.poll(() => listReminders(phone)).toHaveLength(1)
-  await phone.page.evaluate(() => window.device.tapNotification(window.device.getState().notifications[0].path))
+  await phone.page.evaluate(() =>
+    window.device.tapNotification(window.device.getState().notifications[0].path),
+  )
   await phone.expectText('SN-4471')
 })

@@ -20,7 +20,8 @@ async function createBoiler() {
   const inventory = await createInventory()
   const { user, path } = inventory
   const item = await inventory.createItem(BOILER)
-  const post = (list, fields) => user.call('POST', `${path}/${list}`, { item_id: item.id, ...fields })
+  const post = (list, fields) =>
+    user.call('POST', `${path}/${list}`, { item_id: item.id, ...fields })
   const list = async (name) => (await user.call('GET', `${path}/${name}`)).data
   return { ...inventory, item, post, list }
 }
@@ -28,11 +29,19 @@ async function createBoiler() {
 async function createServicedBoiler() {
   const boiler = await createBoiler()
   const provider = 'Avon Heating'
-  const schedule = await boiler.post('service-schedules', { title: 'Gas safety check', interval_months: 12, earliest_due_date: '2026-01-05', provider })
-  const addRecord = (type, date, title, cost, fields) => boiler.post('service-records', { type, date, title, cost, provider, ...fields })
+  const schedule = await boiler.post('service-schedules', {
+    title: 'Gas safety check',
+    interval_months: 12,
+    earliest_due_date: '2026-01-05',
+    provider,
+  })
+  const addRecord = (type, date, title, cost, fields) =>
+    boiler.post('service-records', { type, date, title, cost, provider, ...fields })
   await addRecord('install', '2022-02-03', 'Installed', '380')
   await addRecord('service', '2026-01-05', 'Annual service', '95', { schedule_id: schedule.id })
-  const repair = await addRecord('repair', '2026-10-14', 'Diverter valve replaced', '240', { notes: 'No hot water while the heating was on.' })
+  const repair = await addRecord('repair', '2026-10-14', 'Diverter valve replaced', '240', {
+    notes: 'No hot water while the heating was on.',
+  })
   return { ...boiler, schedule, repair }
 }
 
@@ -41,15 +50,40 @@ async function createPortfolio() {
   const boiler = await createServicedBoiler()
   const { user } = boiler
   const oven = await boiler.createItem({ name: 'Built-in oven' })
-  for (const [date, type, cost] of [['2026-03-02', 'repair', '130'], ['2026-06-18', 'install', '160'], ['2026-10-02', 'service', '60']]) {
-    await boiler.post('service-records', { item_id: oven.id, date, type, cost, provider: 'Sparkle' })
+  for (const [date, type, cost] of [
+    ['2026-03-02', 'repair', '130'],
+    ['2026-06-18', 'install', '160'],
+    ['2026-10-02', 'service', '60'],
+  ]) {
+    await boiler.post('service-records', {
+      item_id: oven.id,
+      date,
+      type,
+      cost,
+      provider: 'Sparkle',
+    })
   }
   const path = `/properties/${(await user.call('POST', '/properties', { name: 'Casa Azul' })).id}`
   await user.call('PUT', `${path}/preferences`, { group_name: 'Algarve' })
   const item_id = (await user.call('POST', `${path}/items`, { name: 'Pool pump' })).id
-  await user.call('POST', `${path}/service-records`, { item_id, date: '2026-08-20', type: 'repair', title: 'Seal replaced', cost: '85.50', currency: 'EUR' })
-  for (const [title, earliest_due_date] of [['Filter change', '2027-01-20'], ['Winter cover', '2027-10-01']]) {
-    await user.call('POST', `${path}/service-schedules`, { item_id, title, earliest_due_date, interval_months: 3 })
+  await user.call('POST', `${path}/service-records`, {
+    item_id,
+    date: '2026-08-20',
+    type: 'repair',
+    title: 'Seal replaced',
+    cost: '85.50',
+    currency: 'EUR',
+  })
+  for (const [title, earliest_due_date] of [
+    ['Filter change', '2027-01-20'],
+    ['Winter cover', '2027-10-01'],
+  ]) {
+    await user.call('POST', `${path}/service-schedules`, {
+      item_id,
+      title,
+      earliest_due_date,
+      interval_months: 3,
+    })
   }
   return boiler
 }
@@ -78,7 +112,14 @@ test('sends a repair and its invoice that were added offline', async ({ openPhon
   await phone.setAirplaneMode(false)
   await expect
     .poll(() => list('service-records'))
-    .toContainEqual(expect.objectContaining({ cost: '190.50', provider: 'Avon Heating', date: '2027-01-11', document_ids: [expect.any(String)] }))
+    .toContainEqual(
+      expect.objectContaining({
+        cost: '190.50',
+        provider: 'Avon Heating',
+        date: '2027-01-11',
+        document_ids: [expect.any(String)],
+      }),
+    )
 })
 
 test('edits a record', async ({ openPhone }) => {
@@ -91,7 +132,9 @@ test('edits a record', async ({ openPhone }) => {
   await phone.checkScreen('services-form-error')
   await phone.chooseDate('Date', '2026-10-15')
   await phone.tap('Save record')
-  await expect.poll(() => user.call('GET', `${path}/service-records/${repair.id}`)).toMatchObject({ date: '2026-10-15', cost: '240.00' })
+  await expect
+    .poll(() => user.call('GET', `${path}/service-records/${repair.id}`))
+    .toMatchObject({ date: '2026-10-15', cost: '240.00' })
 })
 
 test('deletes a record', async ({ openPhone }) => {
@@ -121,7 +164,9 @@ test('advances a recurring service when its work is logged', async ({ openPhone 
   await phone.tap('Save record')
   await phone.expectText('11 Jan 2028')
   await phone.checkScreen('services-schedule')
-  await expect.poll(() => list('service-schedules')).toMatchObject([{ next_due_date: '2028-01-11' }])
+  await expect
+    .poll(() => list('service-schedules'))
+    .toMatchObject([{ next_due_date: '2028-01-11' }])
 })
 
 test('postpones a recurring service', async ({ openPhone }) => {
@@ -130,12 +175,18 @@ test('postpones a recurring service', async ({ openPhone }) => {
   await phone.tap('Edit')
   await phone.chooseDate('Next due', '2027-03-01')
   await phone.tap('Save recurring service')
-  await expect.poll(() => list('service-schedules')).toMatchObject([{ next_due_date: '2027-03-01' }])
+  await expect
+    .poll(() => list('service-schedules'))
+    .toMatchObject([{ next_due_date: '2027-03-01' }])
 })
 
 test('lists what is due across properties', async ({ openPhone }) => {
   const phone = await openPhone((await createPortfolio()).user, '/services/due', { now: NOW })
-  await expect(phone.getControl(/Alder House|Casa Azul/)).toHaveText([/Gas safety check.*6 days late/s, /Filter change.*In 9 days/s, /Winter cover/])
+  await expect(phone.getControl(/Alder House|Casa Azul/)).toHaveText([
+    /Gas safety check.*6 days late/s,
+    /Filter change.*In 9 days/s,
+    /Winter cover/,
+  ])
   await phone.checkScreen('services-due')
 })
 
@@ -168,7 +219,8 @@ test('filters the timeline and totals each currency apart', async ({ openPhone }
 
 test('loads older records as the timeline scrolls', async ({ openPhone }) => {
   const { user, property, post } = await createServicedBoiler()
-  for (let index = 0; index < 90; index++) await post('service-records', { type: 'service', date: '2026-05-01' })
+  for (let index = 0; index < 90; index++)
+    await post('service-records', { type: 'service', date: '2026-05-01' })
   const phone = await openPhone(user, `/services?propertyId=${property.id}`)
   await phone.getText('93 records · Alder House').hover()
   await expect(async () => {
@@ -199,7 +251,13 @@ test("shares one PDF with an item's details, history and receipt", async ({ open
   await phone.tap('Share PDF')
   const { bytes } = await phone.readShareSheet()
   const text = execFileSync('pdftotext', ['-', '-'], { input: bytes, encoding: 'utf8' })
-  for (const expectedText of ['ecoTEC 832', BOILER.serial, 'until 3 February 2027', 'Diverter valve', 'Till receipt 8841']) {
+  for (const expectedText of [
+    'ecoTEC 832',
+    BOILER.serial,
+    'until 3 February 2027',
+    'Diverter valve',
+    'Till receipt 8841',
+  ]) {
     expect(text).toContain(expectedText)
   }
 })

@@ -32,6 +32,11 @@ export function getToday(): string {
   return toCalendarDate(new Date())
 }
 
+/** The first day of the month of `date`. */
+export function getMonth(date: string): string {
+  return `${date.slice(0, 7)}-01`
+}
+
 export function formatDate(date: string, style: keyof typeof dateFormats = 'short'): string {
   return dateFormats[style].format(new Date(`${date}T00:00:00Z`))
 }

@@ -38,7 +38,7 @@ export const items = defineTable<Schemas['Item']>({
     ['scope_id', 'category_key', 'sort_name'],
     ['scope_id', 'warranty_end'],
     ['scope_id', 'currency', 'price_hundredths'],
-    ['warranty_end'],
+    ['warranty_end', 'id', 'scope_id'],
     ['category_id'],
     ['brand_id'],
   ],

@@ -1,6 +1,7 @@
 import { toHundredths } from '@domain/money'
 import { foldText } from '@domain/text'
 import type { Schemas } from '@/api/types'
+import { getMonth } from '@/lib/dates'
 import { toSearchText } from '../search'
 import { defineTable, numberColumn, textColumn } from '../tableDefinition'
 
@@ -10,6 +11,7 @@ export const service_records = defineTable<Schemas['ServiceRecord']>({
     item_id: textColumn((record) => record.item_id),
     schedule_id: textColumn((record) => record.schedule_id),
     date: textColumn((record) => record.date),
+    month: textColumn((record) => getMonth(record.date)),
     type: textColumn((record) => record.type),
     provider: textColumn((record) => record.provider),
     // Spellings that differ only in case or accents count as one provider.
@@ -19,12 +21,13 @@ export const service_records = defineTable<Schemas['ServiceRecord']>({
     search_text: textColumn((record) => toSearchText(record.provider, record.title)),
   },
   indexes: [
-    ['date', 'id'],
+    ['date', 'id', 'scope_id'],
     ['item_id', 'date'],
     ['schedule_id', 'date'],
     ['provider_key', 'date', 'provider'],
-    // Covers every filter and sum of the timeline, so totals never read the rows themselves.
-    ['scope_id', 'date', 'type', 'provider_key', 'currency', 'cost_hundredths'],
+    // These two cover every filter and sum of the timeline, so totals never read the rows.
+    ['month', 'currency', 'type', 'scope_id', 'date', 'provider_key', 'cost_hundredths'],
+    ['scope_id', 'date', 'month', 'type', 'provider_key', 'currency', 'cost_hundredths'],
   ],
 })
 
@@ -34,7 +37,7 @@ export const service_schedules = defineTable<Schemas['ServiceSchedule']>({
     item_id: textColumn((schedule) => schedule.item_id),
     next_due_date: textColumn((schedule) => schedule.next_due_date),
   },
-  indexes: [['next_due_date', 'id'], ['item_id']],
+  indexes: [['next_due_date', 'id', 'scope_id'], ['item_id']],
 })
 
 export const service_attachments = defineTable<Schemas['ServiceAttachment']>({

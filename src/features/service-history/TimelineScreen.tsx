@@ -16,13 +16,13 @@ import {
   Skeleton,
 } from '@/components/ui'
 import { useSyncRefreshControl } from '@/features/sync-status'
-import { formatDate } from '@/lib/dates'
+import { formatDate, getMonth } from '@/lib/dates'
 import { formatTotals } from '@/lib/money'
 import { useGrowingLimit, useLiveQuery, useRecord } from '@/session'
 import { useTheme } from '@/theme'
 import { joinDetails } from './labels'
 import { RecordRow } from './RecordRow'
-import { getMonth, sumByCurrency } from './spend'
+import { sumByCurrency } from './spend'
 import { SpendCard } from './SpendCard'
 import {
   EMPTY_SELECTION,

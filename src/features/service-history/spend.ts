@@ -14,10 +14,6 @@ export interface MonthlySpend extends CurrencyTotal {
   recordCount: number
 }
 
-export function getMonth(date: string): string {
-  return `${date.slice(0, 7)}-01`
-}
-
 export function sumHundredths(amounts: CurrencyTotal[]): number {
   return amounts.reduce((sum, amount) => sum + amount.hundredths, 0)
 }

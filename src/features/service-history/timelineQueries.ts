@@ -16,10 +16,12 @@ export interface TimelineFilter {
   providerKey?: string
 }
 
+// A unary plus stops SQLite from choosing an index for that condition. It then reads in date order
+// and stops at the limit, instead of sorting the records of many properties.
 const CONDITIONS: [field: keyof TimelineFilter, sql: string][] = [
   ['propertyId', 'scope_id = ?'],
   ['itemId', 'item_id = ?'],
-  ['groupId', 'scope_id in (select property_id from property_preferences where group_id = ?)'],
+  ['groupId', '+scope_id in (select property_id from property_preferences where group_id = ?)'],
   ['startDate', 'date >= ?'],
   ['endDate', 'date <= ?'],
   ['type', 'type = ?'],
@@ -27,7 +29,6 @@ const CONDITIONS: [field: keyof TimelineFilter, sql: string][] = [
 ]
 
 function buildWhereClause(filter: TimelineFilter): { sql: string; parameters: string[] } {
-  // The unary plus stops SQLite from preferring this condition to a more selective index.
   const conditions = ['+scope_id in (select id from properties)']
   const parameters = []
   for (const [field, sql] of CONDITIONS) {
@@ -56,7 +57,7 @@ export function listMonthlySpend(
 ): Promise<MonthlySpend[]> {
   const { sql, parameters } = buildWhereClause(filter)
   return database.query(
-    `select substr(date, 1, 7) || '-01' as month, currency, type,
+    `select month, currency, type,
       count(*) as recordCount, total(cost_hundredths) as hundredths
     from service_records ${sql} group by month, currency, type order by month`,
     parameters,
