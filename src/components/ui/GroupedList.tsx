@@ -7,7 +7,7 @@ import { RowGroupCell, SectionHeader } from './Card'
 
 interface GroupedListProps<Row, Group> extends Pick<
   FlashListProps<Row>,
-  'refreshControl' | 'ListEmptyComponent'
+  'refreshControl' | 'ListEmptyComponent' | 'ListFooterComponent'
 > {
   /** Sorted so that each group's rows are adjacent. */
   rows: Row[]
@@ -15,7 +15,7 @@ interface GroupedListProps<Row, Group> extends Pick<
   getGroup: (row: Row) => Group
   describeGroup: (group: Group) => { title: string; detail?: string }
   renderRow: (row: Row) => ReactElement
-  onEndReached: (rowCount: number) => void
+  onEndReached?: (rowCount: number) => void
   header?: ReactNode
 }
 
@@ -58,7 +58,7 @@ export function GroupedList<Row, Group extends string>({
       data={rows}
       keyExtractor={getKey}
       renderItem={renderCell}
-      onEndReached={() => onEndReached(rows.length)}
+      onEndReached={() => onEndReached?.(rows.length)}
       onEndReachedThreshold={1}
       // By default the list follows the visible rows, which hides a new row that sorts first.
       maintainVisibleContentPosition={{ disabled: true }}

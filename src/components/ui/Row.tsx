@@ -9,7 +9,7 @@ import { Text } from './Text'
 import { Touchable } from './Touchable'
 import { useAction } from './useAction'
 
-export interface RowProps {
+interface RowProps {
   title: string
   subtitle?: string | null
   icon?: LucideIcon
@@ -20,6 +20,8 @@ export interface RowProps {
   hasChevron?: boolean
   /** Makes the row a checkbox, with its mark in place of `trailing`. */
   isChecked?: boolean
+  /** With `isChecked`: `radio` when only one row of its group can be checked. */
+  role?: 'checkbox' | 'radio'
   onPress?: () => unknown
   onLongPress?: () => void
 }
@@ -33,6 +35,7 @@ export function Row({
   trailing,
   hasChevron,
   isChecked,
+  role = 'checkbox',
   onPress,
   onLongPress,
 }: RowProps): ReactElement {
@@ -63,7 +66,7 @@ export function Row({
   if (!onPress) return <View style={style}>{content}</View>
   return (
     <Touchable
-      role={isChecked === undefined ? 'button' : 'checkbox'}
+      role={isChecked === undefined ? 'button' : role}
       aria-checked={isChecked}
       onPress={() => run()}
       onLongPress={onLongPress}

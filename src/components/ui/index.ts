@@ -1,7 +1,6 @@
 export { Avatar } from './Avatar'
 export { Button, IconButton } from './Button'
 export { Card, Divider, RowGroup, RowGroupCell, SectionHeader } from './Card'
-export { CheckRow } from './CheckRow'
 export { ChipRow, ChoiceChip, StatusChip } from './Chip'
 export { ForbiddenScreen, MissingScreen, RecordFallbackScreen } from './fallbackScreens'
 export { ChoiceField } from './fields/ChoiceField'

@@ -12,7 +12,7 @@ import {
   ValueRow,
 } from '@/components/ui'
 import { useLeaveProperty } from '@/features/members'
-import { useCurrentInstant } from '@/features/offers'
+import { useCurrentInstant, useIsUnsent } from '@/features/offers'
 import { useSyncRefreshControl } from '@/features/sync-status'
 import { formatDateTime } from '@/lib/dates'
 import { useAccount, useLiveQuery, useRecord } from '@/session'
@@ -38,13 +38,13 @@ function PendingDetails({ handover }: { handover: Handover }): ReactElement | nu
   )
 }
 
-function HandoverDetail({
-  handover,
-  property,
-}: {
+interface HandoverDetailProps {
   handover: Handover
   property: Schemas['Property']
-}): ReactElement {
+  isUnsent: boolean
+}
+
+function HandoverDetail({ handover, property, isUnsent }: HandoverDetailProps): ReactElement {
   const { t } = useTranslation()
   const account = useAccount()
   const now = useCurrentInstant()
@@ -88,7 +88,7 @@ function HandoverDetail({
       refreshControl={refreshControl}
       footer={renderAction()}
     >
-      <HandoverStatusCard handover={handover} now={now} />
+      <HandoverStatusCard handover={handover} now={now} isUnsent={isUnsent} />
       <RowGroup>
         <ValueRow label={t('handovers.status.property')} value={property.name} />
         <ValueRow label={t('handovers.status.to')} value={handover.to_email} />
@@ -117,6 +117,8 @@ export function HandoverScreen(): ReactElement {
 
 function HandoverWithProperty({ handover }: { handover: Handover }): ReactElement {
   const property = useRecord('properties', handover.property_id)
+  const isUnsent = useIsUnsent('handovers', handover.id)
   if (!property) return <RecordFallbackScreen record={property} />
-  return <HandoverDetail handover={handover} property={property} />
+  if (isUnsent === undefined) return <RecordFallbackScreen record={undefined} />
+  return <HandoverDetail handover={handover} property={property} isUnsent={isUnsent} />
 }

@@ -15,7 +15,6 @@ import {
   MessageQuote,
   STATUS_TONES,
   UnsentChip,
-  useUnsentIds,
 } from '@/features/offers'
 import { formatDate, toCalendarDate } from '@/lib/dates'
 import { useTheme } from '@/theme'
@@ -31,12 +30,12 @@ const STATUS_ICONS: Record<OfferStatus, LucideIcon> = {
 interface HandoverStatusCardProps {
   handover: Schemas['Handover']
   now: string
+  isUnsent: boolean
 }
 
-export function HandoverStatusCard({ handover, now }: HandoverStatusCardProps): ReactElement {
+export function HandoverStatusCard({ handover, now, isUnsent }: HandoverStatusCardProps): ReactElement {
   const { t } = useTranslation()
   const { tw } = useTheme()
-  const isUnsent = useUnsentIds('handovers').includes(handover.id)
   const status = getOfferStatus(handover, now)
   const tone = STATUS_TONES[status]
   const expiryMs = Date.parse(handover.expires_at)

@@ -8,7 +8,7 @@ import { View } from 'react-native'
 import { getOfferStatus } from '@domain/sharing'
 import type { Schemas } from '@/api/types'
 import { Card, Icon, IconTile, Text } from '@/components/ui'
-import { OfferStatusChip, STATUS_TONES, useCurrentInstant, useUnsentIds } from '@/features/offers'
+import { OfferStatusChip, STATUS_TONES, useCurrentInstant, useIsUnsent } from '@/features/offers'
 import { useLiveQuery } from '@/session'
 import { useTheme } from '@/theme'
 import { findLatestHandover } from './queries'
@@ -30,7 +30,7 @@ export function PendingHandoverCard({
   const { t } = useTranslation()
   const { tw } = useTheme()
   const handover = useLiveQuery(findLatestHandover, property.id)
-  const unsentIds = useUnsentIds('handovers')
+  const isUnsent = useIsUnsent('handovers', handover?.id ?? '')
   const now = useCurrentInstant()
   if (!handover || !needsAttention(handover, now)) return null
 
@@ -44,7 +44,7 @@ export function PendingHandoverCard({
         <Text variant="label" numberOfLines={1} style={tw`max-w-full`}>
           {t('handovers.card.title', { email: handover.to_email })}
         </Text>
-        <OfferStatusChip offer={handover} now={now} isUnsent={unsentIds.includes(handover.id)} />
+        <OfferStatusChip offer={handover} now={now} isUnsent={isUnsent} />
       </View>
       <Icon icon={ChevronRight} size={18} />
     </Card>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
-import FileText from 'lucide-react-native/icons/file-text'
-import Package from 'lucide-react-native/icons/package'
 import type { Schemas } from '@/api/types'
+import { DOCUMENT_KIND_ICONS } from '@/features/documents'
+import { getItemIcon } from '@/features/items'
 import { t } from '@/i18n'
 
 type Preview = Schemas['HandoverPreview']
@@ -15,7 +15,7 @@ export interface RecordRow {
 }
 
 export function toItemRows(items: Preview['items']): RecordRow[] {
-  return items.map(({ id, name, room }) => ({ id, title: name, subtitle: room, icon: Package }))
+  return items.map((item) => ({ id: item.id, title: item.name, subtitle: item.room, icon: getItemIcon(item) }))
 }
 
 export function toDocumentRows(documents: Preview['documents']): RecordRow[] {
@@ -23,6 +23,6 @@ export function toDocumentRows(documents: Preview['documents']): RecordRow[] {
     id,
     title,
     subtitle: t(`documents.kinds.${kind}`),
-    icon: FileText,
+    icon: DOCUMENT_KIND_ICONS[kind],
   }))
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Schemas } from '@/api/types'
-import { Avatar, CheckRow, Row, RowGroup, SectionHeader, Text } from '@/components/ui'
+import { Avatar, Row, RowGroup, SectionHeader, Text } from '@/components/ui'
+import { toggleElement } from '@/lib/arrays'
 
 interface AccessListProps {
   senderName: string
@@ -18,8 +19,6 @@ export function AccessList({
   onChange,
 }: AccessListProps): ReactElement {
   const { t } = useTranslation()
-  const toggleMember = (id: string): void =>
-    onChange(keptIds.includes(id) ? keptIds.filter((keptId) => keptId !== id) : [...keptIds, id])
   return (
     <>
       <SectionHeader title={t('inbox.access.title')} />
@@ -31,13 +30,13 @@ export function AccessList({
           subtitle={t('inbox.access.senderDetail')}
         />
         {members.map(({ id, display_name, email, role }) => (
-          <CheckRow
+          <Row
             key={id}
             leading={<Avatar name={display_name} />}
             title={display_name}
             subtitle={`${t(`common.roles.${role}`)} · ${email}`}
             isChecked={keptIds.includes(id)}
-            onPress={() => toggleMember(id)}
+            onPress={() => onChange(toggleElement(keptIds, id))}
           />
         ))}
       </RowGroup>

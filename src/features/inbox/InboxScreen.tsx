@@ -9,17 +9,17 @@ import {
   Avatar,
   Button,
   EmptyState,
-  Row,
+  IconTile,
   RowGroupCell,
   Screen,
   SectionHeader,
   Skeleton,
 } from '@/components/ui'
 import { VerifyEmailCard } from '@/features/auth'
-import { OfferStatusChip, useCurrentInstant, useUnsentIds } from '@/features/offers'
+import { OfferStatusChip, StatusRow, useCurrentInstant, useWaitingIds } from '@/features/offers'
 import { useSyncRefreshControl } from '@/features/sync-status'
 import { useAccount, useCurrentUser, useLiveQuery, useSyncStatus } from '@/session'
-import { selectIsOffline } from '@/sync/engine'
+import { loadSyncState } from '@/sync/syncState'
 import { useTheme } from '@/theme'
 import { buildInboxEntries, type InboxEntry } from './inboxEntries'
 import { OfferCard } from './OfferCard'
@@ -46,21 +46,21 @@ function EntryView({ entry, now, isWaiting }: EntryViewProps): ReactElement {
   return (
     <RowGroupCell isFirst={entry.isFirst} isLast={entry.isLast}>
       {entry.section === 'sent' ? (
-        <Row
-          icon={KeyRound}
+        <StatusRow
+          leading={<IconTile icon={KeyRound} />}
           title={entry.propertyName}
-          subtitle={waitingLabel ?? t('inbox.to', { email: entry.handover.to_email })}
-          trailing={<OfferStatusChip offer={entry.handover} now={now} />}
+          detail={waitingLabel ?? t('inbox.to', { email: entry.handover.to_email })}
+          chip={<OfferStatusChip offer={entry.handover} now={now} />}
           onPress={() => router.push(`/handovers/${entry.id}`)}
         />
       ) : (
-        <Row
+        <StatusRow
           leading={<Avatar name={entry.offer.sender_name} />}
           title={formatOfferTitle(entry.offer)}
-          subtitle={
+          detail={
             waitingLabel ?? t(`inbox.from.${entry.offer.kind}`, { name: entry.offer.sender_name })
           }
-          trailing={<OfferStatusChip offer={entry.offer} now={now} />}
+          chip={<OfferStatusChip offer={entry.offer} now={now} />}
           onPress={() => router.push(`/inbox/${entry.id}`)}
         />
       )}
@@ -107,15 +107,17 @@ export function InboxScreen(): ReactElement {
   const { tw } = useTheme()
   const records = useLiveQuery(loadInbox)
   const now = useCurrentInstant()
-  const unsentIds = [...useUnsentIds('offers'), ...useUnsentIds('handovers')]
-  const isOffline = useSyncStatus(selectIsOffline)
+  const waitingIds = [...useWaitingIds('offers'), ...useWaitingIds('handovers')]
+  const syncState = useLiveQuery(loadSyncState)
+  const isSyncing = useSyncStatus((status) => status.isSyncing)
   const refreshControl = useSyncRefreshControl()
   const entries = records && buildInboxEntries(records, now)
+  const isFirstLoad = isSyncing && !syncState?.completedAt
 
   return (
     <Screen isTabRoot title={t('common.tabs.inbox')}>
       {!entries && <Skeleton />}
-      {entries?.length === 0 && <EmptyInbox />}
+      {entries?.length === 0 && (isFirstLoad ? <Skeleton /> : <EmptyInbox />)}
       {!!entries?.length && (
         <FlashList
           data={entries}
@@ -134,7 +136,7 @@ export function InboxScreen(): ReactElement {
               <EntryView
                 entry={entry}
                 now={now}
-                isWaiting={isOffline && unsentIds.includes(entry.id)}
+                isWaiting={waitingIds.includes(entry.id)}
               />
             </>
           )}

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { getOfferStatus } from '@domain/sharing'
 import type { Schemas } from '@/api/types'
 import { Avatar, Card, Divider, Row, Text } from '@/components/ui'
-import { MessageQuote, OfferStatusChip, useUnsentIds } from '@/features/offers'
+import { MessageQuote, OfferStatusChip, useIsUnsent } from '@/features/offers'
 import { formatDate, toCalendarDate } from '@/lib/dates'
 import { useTheme } from '@/theme'
 import { formatOfferTitle } from './offerTitle'
@@ -20,10 +20,11 @@ export function OfferHeader({
   const { tw } = useTheme()
   const status = getOfferStatus(offer, now)
   const isAnswered = status === 'accepted' || status === 'declined'
-  const isUnsent = useUnsentIds('offers').includes(offer.id) && isAnswered
+  const isUnsent = useIsUnsent('offers', offer.id) && isAnswered
   const address = offer.properties.length === 1 && offer.properties[0]?.address
 
   function describeOffer(): string {
+    if (isUnsent && status === 'accepted') return t('inbox.acceptanceUnsent')
     if (status !== 'pending') return t(`inbox.closed.${status}`, { name: offer.sender_name })
     return t(`inbox.effects.${offer.preview?.scope ?? 'invite'}`, { name: offer.sender_name })
   }

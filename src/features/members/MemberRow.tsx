@@ -3,8 +3,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { isInviteExpired } from '@domain/sharing'
 import type { Schemas } from '@/api/types'
-import { Avatar, Row, StatusChip } from '@/components/ui'
-import { formatTimeLeft } from '@/features/offers'
+import { Avatar, IconTile, StatusChip } from '@/components/ui'
+import { formatTimeLeft, StatusRow, UnsentChip } from '@/features/offers'
 import { useAccount } from '@/session'
 import { getMemberName } from './queries'
 
@@ -21,36 +21,33 @@ export function MemberRow({ membership, now, isWaiting, onPress }: MemberRowProp
   const { role, invite_email, invite_expires_at } = membership
   const name = getMemberName(membership)
   const roleLabel = t(`common.roles.${role}`)
-  const waitingLabel = isWaiting ? t('common.waitingForConnection') : undefined
 
   if (!invite_expires_at) {
     return (
-      <Row
+      <StatusRow
         leading={<Avatar name={name} />}
         title={membership.user_id === userId ? t('members.you', { name }) : name}
-        subtitle={waitingLabel ?? invite_email}
-        trailing={<StatusChip label={roleLabel} tone={role === 'owner' ? 'accent' : 'secondary'} />}
-        hasChevron={!!onPress}
+        detail={isWaiting ? t('common.waitingForConnection') : invite_email}
+        chip={<StatusChip label={roleLabel} tone={role === 'owner' ? 'accent' : 'secondary'} />}
         onPress={onPress}
       />
     )
   }
 
   const isExpired = isInviteExpired(membership, now)
-  const detail = waitingLabel ?? (!isExpired && formatTimeLeft(invite_expires_at, now))
+  const timeLeft = formatTimeLeft(invite_expires_at, now)
+  const statusChip = isExpired ? (
+    <StatusChip label={t('offers.statuses.expired')} tone="danger" />
+  ) : (
+    <StatusChip label={t('members.invitedChip')} tone="warning" />
+  )
   return (
-    <Row
-      icon={Mail}
-      tone="secondary"
+    <StatusRow
+      leading={<IconTile icon={Mail} tone="secondary" />}
       title={name}
-      subtitle={[roleLabel, detail].filter(Boolean).join(' · ')}
-      trailing={
-        <StatusChip
-          label={t(isExpired ? 'offers.statuses.expired' : 'members.invitedChip')}
-          tone={isExpired ? 'danger' : 'warning'}
-        />
-      }
-      hasChevron={!!onPress}
+      detail={isExpired || isWaiting ? roleLabel : `${roleLabel} · ${timeLeft}`}
+      chip={isWaiting ? <UnsentChip /> : statusChip}
+      chipLine="detail"
       onPress={onPress}
     />
   )

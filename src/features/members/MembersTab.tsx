@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { router } from 'expo-router'
 import LogOut from 'lucide-react-native/icons/log-out'
 import UserPlus from 'lucide-react-native/icons/user-plus'
@@ -6,24 +5,21 @@ import Users from 'lucide-react-native/icons/users'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { canManageMembership } from '@domain/sharing'
 import type { Schemas } from '@/api/types'
 import {
   Button,
   Footer,
+  GroupedList,
   Illustration,
   Row,
   RowGroup,
-  RowGroupCell,
-  SectionHeader,
   Skeleton,
   Text,
 } from '@/components/ui'
-import { useCurrentInstant, useUnsentIds } from '@/features/offers'
+import { useCurrentInstant, useWaitingIds } from '@/features/offers'
 import { useSyncRefreshControl } from '@/features/sync-status'
-import { useAccount, useLiveQuery, useSyncStatus } from '@/session'
-import { selectIsOffline } from '@/sync/engine'
+import { useAccount, useLiveQuery } from '@/session'
 import { useTheme } from '@/theme'
 import { MemberRow } from './MemberRow'
 import { listMemberships } from './queries'
@@ -75,11 +71,9 @@ function OwnAccess({ property }: { property: Property }): ReactElement {
 export function MembersTab({ property }: { property: Property }): ReactElement {
   const { t } = useTranslation()
   const { tw } = useTheme()
-  const { bottom } = useSafeAreaInsets()
   const { userId } = useAccount()
   const memberships = useLiveQuery(listMemberships, property.id)
-  const unsentIds = useUnsentIds('memberships')
-  const isOffline = useSyncStatus(selectIsOffline)
+  const waitingIds = useWaitingIds('memberships')
   const now = useCurrentInstant()
   const refreshControl = useSyncRefreshControl()
   const openMenu = useMemberMenu(property)
@@ -87,48 +81,33 @@ export function MembersTab({ property }: { property: Property }): ReactElement {
 
   const canInvite = property.permissions.includes('manage_members')
   const isAlone = memberships.every(({ user_id }) => user_id === userId)
-  const rows = (['active', 'invited'] as const).flatMap((status) => {
-    const section = memberships.filter((membership) => membership.status === status)
-    return section.map((membership, index) => ({
-      membership,
-      sectionTitle: index === 0 ? t(`members.${status}`, { count: section.length }) : null,
-      isLast: index === section.length - 1,
-      isWaiting: isOffline && unsentIds.includes(membership.id),
-      isManageable: canInvite && canManageMembership({ userId, role: property.role }, membership),
-    }))
-  })
+  const actor = { userId, role: property.role }
 
   return (
     <View style={tw`flex-1`}>
-      <FlashList
-        data={rows}
-        keyExtractor={({ membership }) => membership.id}
+      <GroupedList
+        rows={memberships}
+        getKey={({ id }) => id}
+        getGroup={({ status }) => (status === 'invited' ? 'invited' : 'active')}
+        describeGroup={(group) => ({
+          title: t(`members.${group}`, {
+            count: memberships.filter(({ status }) => status === group).length,
+          }),
+        })}
         refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={[tw`px-4`, { paddingBottom: 24 + (canInvite ? 0 : bottom) }]}
         ListFooterComponent={
-          property.role !== 'owner' ? (
-            <OwnAccess property={property} />
-          ) : isAlone ? (
-            <AloneNotice />
-          ) : null
-        }
-        renderItem={({ item: { membership, sectionTitle, isLast, isWaiting, isManageable } }) => (
           <>
-            {!!sectionTitle && (
-              <View style={tw`py-2`}>
-                <SectionHeader title={sectionTitle} />
-              </View>
-            )}
-            <RowGroupCell isFirst={!!sectionTitle} isLast={isLast}>
-              <MemberRow
-                membership={membership}
-                now={now}
-                isWaiting={isWaiting}
-                onPress={isManageable ? () => openMenu(membership) : undefined}
-              />
-            </RowGroupCell>
+            {property.role !== 'owner' && <OwnAccess property={property} />}
+            {isAlone && <AloneNotice />}
           </>
+        }
+        renderRow={(membership) => (
+          <MemberRow
+            membership={membership}
+            now={now}
+            isWaiting={waitingIds.includes(membership.id)}
+            onPress={canInvite && canManageMembership(actor, membership) ? () => openMenu(membership) : undefined}
+          />
         )}
       />
       {canInvite && (

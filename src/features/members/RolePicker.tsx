@@ -7,7 +7,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Role } from '@domain/properties'
 import { ASSIGNABLE_ROLES, type AssignableRole } from '@domain/sharing'
-import { CheckRow, RowGroup } from '@/components/ui'
+import { Row, RowGroup } from '@/components/ui'
 
 export const ROLE_ICONS: Record<Role, LucideIcon> = {
   owner: KeyRound,
@@ -26,7 +26,7 @@ export function RolePicker({ value, onChange }: RolePickerProps): ReactElement {
   return (
     <RowGroup>
       {ASSIGNABLE_ROLES.map((role) => (
-        <CheckRow
+        <Row
           key={role}
           role="radio"
           icon={ROLE_ICONS[role]}

@@ -16,7 +16,7 @@ export function getMemberName(membership: Membership): string {
   return membership.display_name ?? membership.invite_email
 }
 
-/** Ordered by role, then by name. */
+/** Active members come before invited ones, each ordered by role and then by name. */
 export async function listMemberships(
   database: DatabaseReader,
   propertyId: string,
@@ -24,6 +24,7 @@ export async function listMemberships(
   const memberships = await database.list('memberships', 'where scope_id = ?', [propertyId])
   return memberships.sort(
     (first, second) =>
+      Number(first.status === 'invited') - Number(second.status === 'invited') ||
       ROLES.indexOf(first.role) - ROLES.indexOf(second.role) ||
       getMemberName(first).localeCompare(getMemberName(second)),
   )

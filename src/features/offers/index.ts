@@ -2,9 +2,10 @@ export { MessageQuote } from './MessageQuote'
 export { OfferStatusChip, STATUS_TONES, UnsentChip } from './OfferStatusChip'
 export {
   createOfferFields,
-  OfflineNotice,
+  
   RecipientEmailField,
   VerifySenderScreen,
 } from './sending'
+export { StatusRow } from './StatusRow'
 export { formatTimeLeft, useCurrentInstant } from './time'
-export { useSentToast, useUnsentIds } from './unsent'
+export { useIsUnsent, useSentToast, useWaitingIds } from './unsent'

@@ -1,10 +1,8 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off'
 import type { ReactElement } from 'react'
 import type { Control, FieldPath, FieldValues } from 'react-hook-form'
 import type { z } from 'zod'
 import { MAX_MESSAGE_LENGTH } from '@domain/sharing'
 import {
-  Banner,
   createOptionalText,
   emailText,
   FormTextField,
@@ -13,8 +11,6 @@ import {
 } from '@/components/ui'
 import { VerifyEmailCard } from '@/features/auth'
 import { t } from '@/i18n'
-import { useSyncStatus } from '@/session'
-import { selectIsOffline } from '@/sync/engine'
 
 /** The rules of the fields that the invite form and the handover wizard share. */
 export function createOfferFields(senderEmail: string): {
@@ -44,11 +40,6 @@ export function RecipientEmailField<Values extends FieldValues, Output>(props: {
       returnKeyType="done"
     />
   )
-}
-
-export function OfflineNotice(): ReactElement | null {
-  const isOffline = useSyncStatus(selectIsOffline)
-  return isOffline ? <Banner icon={CloudOff} message={t('offers.offlineNotice')} /> : null
 }
 
 /** Takes the place of a sending form until the sender's address is verified. */

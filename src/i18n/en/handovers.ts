@@ -12,7 +12,7 @@ export const handovers = {
   },
   recipient: {
     heading: 'Who is {{property}} going to?',
-    kind: 'It is for a',
+    kind: 'Recipient',
     owner: 'New owner',
     ownerDetail: 'They take over the property and its history.',
     tenant: 'Tenant',
@@ -62,9 +62,9 @@ export const handovers = {
     originalDetail: 'Its notes, inspections and everything you did not choose stay private.',
   },
   preview: {
-    title: 'What transfers',
-    all: 'The whole property',
-    selected: 'A copy of a selection',
+    title: 'Included',
+    all: 'Whole property',
+    selected: 'Selected records',
     items_one: 'Item',
     items_other: 'Items',
     documents_one: 'Document',

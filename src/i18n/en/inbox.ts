@@ -23,10 +23,11 @@ export const inbox = {
   sentOn: 'Sent {{date}}',
   yourAccess: 'Your access',
   effects: {
-    invite: '{{name}} would like to share these records with you.',
+    invite: '{{name}} would like to share their records with you in Lintel.',
     all: 'You become the owner of this property and all of its records.',
     selected: 'You get your own copy of these records, as a new property.',
   },
+  acceptanceUnsent: 'You accepted this. The records will arrive once your answer has been sent.',
   closed: {
     accepted: 'You accepted this.',
     declined: 'You declined this.',

@@ -14,7 +14,6 @@ export const offers = {
   email: 'Their email',
   emailHint: 'They don’t need an account yet.',
   message: 'Message (optional)',
-  offlineNotice: 'You are offline. This will be sent when you have a connection.',
   queued: 'Saved. It will be sent when you have a connection.',
   verify: 'Verify your email address first, so that they know this comes from you.',
 } as const

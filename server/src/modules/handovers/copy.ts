@@ -11,12 +11,12 @@ import { upsertPreference } from '@/modules/preferences/repository'
 import { createProperty, getProperty } from '@/modules/properties/service'
 import { serviceAttachments, serviceRecords, serviceSchedules } from '@/modules/services/tables'
 import type { WriteContext } from '@/modules/writes/transaction'
+import { adoptLabels } from './labels'
 import { belongsToTransferredItem, isTransferredDocument, isTransferredItem } from './repository'
 import type { Handover } from './schemas'
 
 /** The columns that hold the id of a row that is copied too. */
 const COPIED_ID_COLUMNS = ['id', 'item_id', 'document_id', 'schedule_id', 'service_record_id']
-const AUTHOR_COLUMNS = ['created_by', 'uploaded_by']
 
 /**
  * The copy's id is a version 8 UUID hashed from the new property's id and the original's id, so
@@ -30,18 +30,16 @@ function deriveCopyId(propertyId: string, originalId: Column): SQL {
 
 async function copyRows(
   transaction: Queryable,
-  target: { propertyId: string; authorId: string },
+  propertyId: string,
+  replacements: Record<string, SQL>,
   table: PgTable,
   condition: SQL | undefined,
 ): Promise<void> {
   const columns = Object.values(getTableColumns(table)).filter((column) => !column.generated)
   const names = columns.map((column) => sql.identifier(column.name))
   const values = columns.map((column) => {
-    if (column.name === 'property_id') return sql`${target.propertyId}`
-    if (AUTHOR_COLUMNS.includes(column.name)) return sql`${target.authorId}`
-    return COPIED_ID_COLUMNS.includes(column.name)
-      ? deriveCopyId(target.propertyId, column)
-      : sql`${column}`
+    if (COPIED_ID_COLUMNS.includes(column.name)) return deriveCopyId(propertyId, column)
+    return replacements[column.name] ?? column
   })
   await transaction.execute(sql`
     insert into ${table} (${sql.join(names, sql`, `)})
@@ -79,6 +77,14 @@ export async function copySelection(context: WriteContext, handover: Handover): 
     matchesAnyId(serviceAttachments.document_id, handover.document_ids),
   )
 
+  // The sender stands in for every author, so that the copy names no other member.
+  const replacements = {
+    property_id: sql`${propertyId}`,
+    created_by: sql`${sender.id}`,
+    uploaded_by: sql`${sender.id}`,
+    ...(await adoptLabels(context, isTransferredItem(handover))),
+  }
+
   // In foreign key order.
   const sources: [PgTable, SQL | undefined][] = [
     [items, isTransferredItem(handover)],
@@ -89,7 +95,7 @@ export async function copySelection(context: WriteContext, handover: Handover): 
     [serviceAttachments, isTransferredAttachment],
   ]
   for (const [table, condition] of sources) {
-    await copyRows(transaction, { propertyId, authorId: sender.id }, table, condition)
+    await copyRows(transaction, propertyId, replacements, table, condition)
   }
   return propertyId
 }

@@ -1,5 +1,6 @@
-import { and, eq, ne, not } from 'drizzle-orm'
+import { and, eq, isNotNull, ne, not, or } from 'drizzle-orm'
 import { matchesAnyId } from '@/database/queries'
+import { items } from '@/modules/items/tables'
 import { revokeInvites } from '@/modules/members/revocation'
 import {
   findRole,
@@ -12,14 +13,16 @@ import { memberships } from '@/modules/members/tables'
 import { updatePropertyRow } from '@/modules/properties/repository'
 import { revokeReviewLinks } from '@/modules/reviews/repository'
 import type { WriteContext } from '@/modules/writes/transaction'
+import { adoptLabels } from './labels'
 import type { Handover } from './schemas'
 
 /** Makes the recipient the owner and the sender a viewer, and removes members who are not kept. */
 export async function moveProperty(
-  { transaction, user, now }: WriteContext,
+  context: WriteContext,
   { property_id: propertyId, from_user: senderId }: Handover,
   keptMembershipIds: string[],
 ): Promise<string> {
+  const { transaction, user, now } = context
   const isInProperty = eq(memberships.property_id, propertyId)
   const isUnkeptMember = and(
     isInProperty,
@@ -42,5 +45,12 @@ export async function moveProperty(
     await insertActiveMembership(transaction, propertyId, user, 'owner', now)
   }
   await updatePropertyRow(transaction, propertyId, { owner_id: user.id })
+
+  const isLabelledItem = and(
+    eq(items.property_id, propertyId),
+    or(isNotNull(items.category_name), isNotNull(items.brand_name)),
+  )
+  const labelValues = await adoptLabels(context, isLabelledItem)
+  await transaction.update(items).set(labelValues).where(isLabelledItem)
   return propertyId
 }

@@ -45,15 +45,15 @@ export async function buildPreview(
   return {
     scope,
     items: await database
-      .select({ id: items.id, name: items.name, room: items.room })
+      .select({ id: items.id, name: items.name, room: items.room, category_name: items.category_name })
       .from(items)
       .where(isTransferredItem(handover))
-      .orderBy(items.room, items.name),
+      .orderBy(items.name),
     documents: await database
       .select({ id: documents.id, title: documents.title, kind: documents.kind })
       .from(documents)
       .where(isTransferredDocument(handover))
-      .orderBy(documents.kind, documents.title),
+      .orderBy(documents.title),
     service_record_count: await database.$count(
       serviceRecords,
       belongsToTransferredItem(handover, serviceRecords),

@@ -28,7 +28,6 @@ import { listMembershipIds } from '@/modules/members/repository'
 import { getProperty } from '@/modules/properties/service'
 import type { WriteContext } from '@/modules/writes/transaction'
 import { copySelection } from './copy'
-import { adoptLabels } from './labels'
 import { moveProperty } from './move'
 import { buildPreview } from './preview'
 import { findHandover, findPendingHandover, insertHandover, listSentHandovers } from './repository'
@@ -143,7 +142,6 @@ export async function acceptHandover(
   const propertyId = isWholeProperty
     ? await moveProperty(context, handover, keptMembershipIds)
     : await copySelection(context, handover)
-  await adoptLabels(context, propertyId)
   await updateOfferRow(transaction, id, { preview, received_property_id: propertyId })
   await closeOffer(transaction, offer, 'accepted', now)
   await enqueueOutcomeMail(transaction, configuration, offer, 'accepted')

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { OFFER_LIFETIME_DAYS } from '@domain/sharing'
 import { normaliseEmail } from '@domain/text'
 import { Card, Row } from '@/components/ui'
-import { MessageQuote, OfflineNotice } from '@/features/offers'
+import { MessageQuote } from '@/features/offers'
 import { useTheme } from '@/theme'
 import { HandoverContents } from '../HandoverContents'
 import { HandoverEffects } from '../HandoverEffects'
@@ -26,7 +26,6 @@ export function ConfirmStep({ propertyId, inventory, values }: ConfirmStepProps)
   const preview = buildPreview(inventory, values.selection, email)
   return (
     <>
-      <OfflineNotice />
       <Card isHighlighted style={tw.style('pt-1', !message && 'pb-1')}>
         <Row
           icon={Mail}

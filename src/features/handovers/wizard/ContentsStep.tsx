@@ -9,7 +9,7 @@ import { View } from 'react-native'
 import { HANDOVER_SCOPES } from '@domain/sharing'
 import { foldText } from '@domain/text'
 import {
-  CheckRow,
+  Row,
   ChipRow,
   ChoiceChip,
   RowGroup,
@@ -70,14 +70,14 @@ export function ContentsStep({ form, inventory, heading }: ContentsStepProps): R
 
   const selectionControls = (
     <>
-      <TabStrip
+<View style={tw`-mx-4`}><TabStrip
         labels={[
           t('handovers.contents.items', { count: selection.item_ids.length }),
           t('handovers.contents.documents', { count: selection.document_ids.length }),
         ]}
         index={tabIndex}
         onIndexChange={showTab}
-      />
+      /></View>
       {allRows.length >= MIN_SEARCHABLE_COUNT && (
         <SearchField value={query} onChangeText={setQuery} placeholder={t('common.search')} />
       )}
@@ -124,7 +124,7 @@ export function ContentsStep({ form, inventory, heading }: ContentsStepProps): R
           {form.getValues('recipientKind') === 'owner' && (
             <RowGroup>
               {HANDOVER_SCOPES.map((scope) => (
-                <CheckRow
+                <Row
                   key={scope}
                   role="radio"
                   icon={SCOPE_ICONS[scope]}
@@ -145,7 +145,7 @@ export function ContentsStep({ form, inventory, heading }: ContentsStepProps): R
       }
       renderItem={({ item: row, index }) => (
         <RowGroupCell isFirst={index === 0} isLast={index === rows.length - 1}>
-          <CheckRow
+          <Row
             {...row}
             isChecked={selectedIds.has(row.id)}
             onPress={() => setSelected(idsField, [row.id], !selectedIds.has(row.id))}

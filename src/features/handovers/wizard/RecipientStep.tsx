@@ -3,7 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round'
 import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { CheckRow, Field, RowGroup } from '@/components/ui'
+import { Row, Field, RowGroup } from '@/components/ui'
 import { RecipientEmailField } from '@/features/offers'
 import { RECIPIENT_KINDS, type WizardForm } from './form'
 
@@ -30,7 +30,7 @@ export function RecipientStep({ form, onSubmit }: RecipientStepProps): ReactElem
       <Field label={t('handovers.recipient.kind')} error={fieldState.error?.message}>
         <RowGroup>
           {RECIPIENT_KINDS.map((kind) => (
-            <CheckRow
+            <Row
               key={kind}
               role="radio"
               icon={KIND_ICONS[kind]}
