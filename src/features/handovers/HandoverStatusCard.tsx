@@ -10,12 +10,7 @@ import { View } from 'react-native'
 import { getOfferStatus, type OfferStatus } from '@domain/sharing'
 import type { Schemas } from '@/api/types'
 import { Card, IconTile, ProgressBar, StatusChip, Text } from '@/components/ui'
-import {
-  formatTimeLeft,
-  MessageQuote,
-  STATUS_TONES,
-  UnsentChip,
-} from '@/features/offers'
+import { formatTimeLeft, MessageQuote, STATUS_TONES, UnsentChip } from '@/features/offers'
 import { formatDate, toCalendarDate } from '@/lib/dates'
 import { useTheme } from '@/theme'
 
@@ -33,7 +28,11 @@ interface HandoverStatusCardProps {
   isUnsent: boolean
 }
 
-export function HandoverStatusCard({ handover, now, isUnsent }: HandoverStatusCardProps): ReactElement {
+export function HandoverStatusCard({
+  handover,
+  now,
+  isUnsent,
+}: HandoverStatusCardProps): ReactElement {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const status = getOfferStatus(handover, now)

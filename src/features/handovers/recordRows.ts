@@ -15,7 +15,12 @@ export interface RecordRow {
 }
 
 export function toItemRows(items: Preview['items']): RecordRow[] {
-  return items.map((item) => ({ id: item.id, title: item.name, subtitle: item.room, icon: getItemIcon(item) }))
+  return items.map((item) => ({
+    id: item.id,
+    title: item.name,
+    subtitle: item.room,
+    icon: getItemIcon(item),
+  }))
 }
 
 export function toDocumentRows(documents: Preview['documents']): RecordRow[] {

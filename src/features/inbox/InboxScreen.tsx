@@ -133,11 +133,7 @@ export function InboxScreen(): ReactElement {
                   <SectionHeader title={t(`inbox.sections.${entry.section}`)} />
                 </View>
               )}
-              <EntryView
-                entry={entry}
-                now={now}
-                isWaiting={waitingIds.includes(entry.id)}
-              />
+              <EntryView entry={entry} now={now} isWaiting={waitingIds.includes(entry.id)} />
             </>
           )}
         />

@@ -106,7 +106,11 @@ export function MembersTab({ property }: { property: Property }): ReactElement {
             membership={membership}
             now={now}
             isWaiting={waitingIds.includes(membership.id)}
-            onPress={canInvite && canManageMembership(actor, membership) ? () => openMenu(membership) : undefined}
+            onPress={
+              canInvite && canManageMembership(actor, membership)
+                ? () => openMenu(membership)
+                : undefined
+            }
           />
         )}
       />

@@ -2,13 +2,7 @@ import type { ReactElement } from 'react'
 import type { Control, FieldPath, FieldValues } from 'react-hook-form'
 import type { z } from 'zod'
 import { MAX_MESSAGE_LENGTH } from '@domain/sharing'
-import {
-  createOptionalText,
-  emailText,
-  FormTextField,
-  ScrollScreen,
-  Text,
-} from '@/components/ui'
+import { createOptionalText, emailText, FormTextField, ScrollScreen, Text } from '@/components/ui'
 import { VerifyEmailCard } from '@/features/auth'
 import { t } from '@/i18n'
 

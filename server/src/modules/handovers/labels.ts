@@ -26,8 +26,12 @@ export async function adoptLabels(
     const names = rows.flatMap(({ name }) => name ?? [])
     await insertLabelNames(transaction, table, user.id, names, now)
 
-    const isMatch = and(eq(table.user_id, user.id), sql`lower(${table.name}) = lower(${nameColumn})`)
-    const selectMatch = (column: Column): SQL => sql`(select ${column} from ${table} where ${isMatch})`
+    const isMatch = and(
+      eq(table.user_id, user.id),
+      sql`lower(${table.name}) = lower(${nameColumn})`,
+    )
+    const selectMatch = (column: Column): SQL =>
+      sql`(select ${column} from ${table} where ${isMatch})`
     values[itemColumns.id] = selectMatch(table.id)
     values[itemColumns.name] = sql`coalesce(${selectMatch(table.name)}, ${nameColumn})`
   }

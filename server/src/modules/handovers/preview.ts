@@ -45,7 +45,12 @@ export async function buildPreview(
   return {
     scope,
     items: await database
-      .select({ id: items.id, name: items.name, room: items.room, category_name: items.category_name })
+      .select({
+        id: items.id,
+        name: items.name,
+        room: items.room,
+        category_name: items.category_name,
+      })
       .from(items)
       .where(isTransferredItem(handover))
       .orderBy(items.name),

@@ -19,7 +19,14 @@ export const HandoverPreview = defineComponent(
   'HandoverPreview',
   Type.Object({
     scope: defineEnum(HANDOVER_SCOPES),
-    items: Type.Array(Type.Object({ id: Id, name: Type.String(), room: allowNull(Type.String()), category_name: allowNull(Type.String()) })),
+    items: Type.Array(
+      Type.Object({
+        id: Id,
+        name: Type.String(),
+        room: allowNull(Type.String()),
+        category_name: allowNull(Type.String()),
+      }),
+    ),
     documents: Type.Array(
       Type.Object({ id: Id, title: Type.String(), kind: defineEnum(DOCUMENT_KINDS) }),
     ),

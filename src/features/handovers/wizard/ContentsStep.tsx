@@ -70,14 +70,16 @@ export function ContentsStep({ form, inventory, heading }: ContentsStepProps): R
 
   const selectionControls = (
     <>
-<View style={tw`-mx-4`}><TabStrip
-        labels={[
-          t('handovers.contents.items', { count: selection.item_ids.length }),
-          t('handovers.contents.documents', { count: selection.document_ids.length }),
-        ]}
-        index={tabIndex}
-        onIndexChange={showTab}
-      /></View>
+      <View style={tw`-mx-4`}>
+        <TabStrip
+          labels={[
+            t('handovers.contents.items', { count: selection.item_ids.length }),
+            t('handovers.contents.documents', { count: selection.document_ids.length }),
+          ]}
+          index={tabIndex}
+          onIndexChange={showTab}
+        />
+      </View>
       {allRows.length >= MIN_SEARCHABLE_COUNT && (
         <SearchField value={query} onChangeText={setQuery} placeholder={t('common.search')} />
       )}

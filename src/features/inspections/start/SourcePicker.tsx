@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Schemas } from '@/api/types'
-import { CheckRow, chooseOption, IconButton, Row, RowGroup, showMenu } from '@/components/ui'
+import { chooseOption, IconButton, Row, RowGroup, showMenu } from '@/components/ui'
 import { t } from '@/i18n'
 import { formatDate } from '@/lib/dates'
 import { useAccount } from '@/session'
@@ -64,7 +64,7 @@ export function SourcePicker({
   return (
     <RowGroup>
       {report && (
-        <CheckRow
+        <Row
           role="radio"
           title={t('inspections.start.compare', { title: report.title })}
           subtitle={describeReport(report)}
@@ -75,7 +75,7 @@ export function SourcePicker({
       {report && reports.length > 1 && (
         <Row hasChevron title={t('inspections.start.otherReport')} onPress={chooseReport} />
       )}
-      <CheckRow
+      <Row
         role="radio"
         {...standard}
         isChecked={value.kind === 'standard'}
@@ -90,7 +90,7 @@ export function SourcePicker({
             onPress={() => showTemplateMenu(template)}
           />
           <View style={tw`flex-1`}>
-            <CheckRow
+            <Row
               role="radio"
               title={template.name}
               subtitle={joinDetails(
