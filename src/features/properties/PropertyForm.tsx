@@ -16,7 +16,7 @@ import {
 } from '@/components/ui'
 import { PhotoField } from '@/features/media'
 import type { PropertyFields } from './mutations'
-import { PROPERTY_TYPE_ICONS } from './propertyTypeIcons'
+import { listTypeOptions } from './propertyTypes'
 
 const propertySchema = z.object({
   name: createRequiredText(MAX_NAME_LENGTH),
@@ -56,11 +56,6 @@ export function PropertyForm({
     allowLeaving()
     onSaved()
   })
-  const typeOptions = PROPERTY_TYPES.map((value) => ({
-    value,
-    label: t(`properties.types.${value}`),
-    icon: PROPERTY_TYPE_ICONS[value],
-  }))
 
   return (
     <ScrollScreen
@@ -83,7 +78,7 @@ export function PropertyForm({
         render={({ field }) => (
           <ChoiceField
             label={t('properties.form.type')}
-            options={typeOptions}
+            options={listTypeOptions()}
             value={field.value}
             onChange={field.onChange}
           />
