@@ -1,4 +1,4 @@
-import { createUser } from './support/backend'
+import { addMember, createUser, queryServerDatabase } from './support/backend'
 import { expect, test } from './support/fixtures'
 
 async function addFirstProperty(phone, name) {
@@ -54,4 +54,58 @@ test('uploads a cover photo taken with the camera', async ({ openPhone }) => {
   await expect
     .poll(async () => (await user.call('GET', '/properties')).data[0]?.cover_key)
     .toBeTruthy()
+})
+
+test('keeps an edit that the server refuses, and shows why', async ({ openPhone }) => {
+  const [owner, manager] = [await createUser(), await createUser()]
+  const property = await owner.call('POST', '/properties', { name: 'Flat A' })
+  await addMember(property.id, manager, 'manager')
+  const phone = await openPhone(manager)
+  await phone.tap(/^Flat A/)
+  await phone.setAirplaneMode(true)
+  await phone.tap('More actions')
+  await phone.tap('Edit property')
+  await phone.fill('Notes', 'Stopcock is under the sink')
+  await phone.tap('Save property')
+  await queryServerDatabase("update memberships set role = 'viewer' where user_id = $1", [manager.id])
+  await phone.setAirplaneMode(false)
+  await phone.tap('1 change needs your attention.')
+  await phone.expectText('You do not have permission')
+  await phone.expectText('Stopcock is under the sink')
+  await phone.checkScreen('sync-refused')
+})
+
+test('deletes a property after confirmation', async ({ openPhone }) => {
+  const user = await createUser()
+  await user.call('POST', '/properties', { name: 'Flat A' })
+  const phone = await openPhone(user)
+  await phone.tap(/^Flat A/)
+  await phone.tap('More actions')
+  await phone.tap('Delete property')
+  await phone.expectText('Delete Flat A?')
+  await phone.tap('Delete property')
+  await expect.poll(async () => (await user.call('GET', '/properties')).data).toEqual([])
+})
+
+test('holds an 80-character name', async ({ openPhone }) => {
+  const user = await createUser()
+  const name = 'The Old Rectory and Coach House at Saint Bartholomew’s, Upper Slaughter, Unit 12'
+  await user.call('POST', '/properties', { name, type: 'flat' })
+  const phone = await openPhone(user)
+  await phone.expectText(name)
+  await phone.checkScreen('properties-long-name')
+  await phone.tap(/^The Old Rectory/)
+  await phone.expectText('Owner')
+  await phone.checkScreen('property-long-name')
+})
+
+test('says when a property was removed by someone else', async ({ openPhone }) => {
+  const user = await createUser()
+  const property = await user.call('POST', '/properties', { name: 'Flat A' })
+  const phone = await openPhone(user)
+  await phone.tap(/^Flat A/)
+  await user.call('DELETE', `/properties/${property.id}`)
+  await phone.synchronise()
+  await phone.expectText('This is no longer here')
+  await phone.checkScreen('record-removed')
 })

@@ -137,3 +137,12 @@ export async function countPropertyContents(database: DatabaseReader, propertyId
   )
   return contents
 }
+
+export async function listItemIdsWithReceipt(database: DatabaseReader, propertyId: string): Promise<string[]> {
+  const rows = await database.query<{ item_id: string }>(
+    `select distinct item_id from document_links join documents on documents.id = document_id
+     where document_links.scope_id = ? and kind = 'receipt'`,
+    [propertyId],
+  )
+  return rows.map((row) => row.item_id)
+}
