@@ -13,7 +13,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Schemas } from '@/api/types'
 import { goBack, IconButton, showMenu, showToast } from '@/components/ui'
-import { chooseGroup } from '@/features/labels'
+import { choosePropertyGroup } from '@/features/labels'
 import { usePdfActions } from '@/features/pdf'
 import { getToday } from '@/lib/dates'
 import { useAccount, useCurrentUser } from '@/session'
@@ -47,7 +47,7 @@ export function PropertyActions({ property }: { property: Schemas['Property'] })
       { label: t('properties.detail.about'), icon: Info, onPress: () => showAboutSheet(property) },
       permissions.includes('edit_property') && { label: t('properties.detail.edit'), icon: Pencil, onPress: () => router.push(`/properties/${id}/edit`) },
       { label: t('properties.serviceHistory'), icon: Wrench, onPress: () => router.push(`/services?propertyId=${id}`) },
-      { label: t('properties.detail.moveToGroup'), icon: Folder, onPress: () => chooseGroup(account, property) },
+      { label: t('properties.detail.moveToGroup'), icon: Folder, onPress: () => choosePropertyGroup(account, property) },
       permissions.includes('edit_records') && { label: t('properties.detail.import'), icon: Upload, onPress: () => router.push(`/import?propertyId=${id}`) },
       { label: t('properties.detail.export'), icon: Download, onPress: () => router.push(`/export?propertyId=${id}`) },
       permissions.includes('hand_over') && { label: t('properties.detail.handOver'), icon: KeyRound, onPress: () => router.push(`/handovers/new?propertyId=${id}`) },
