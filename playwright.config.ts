@@ -8,6 +8,7 @@ export default defineConfig({
   workers: 2,
   fullyParallel: true,
   forbidOnly: true,
+  maxFailures: 4,
   timeout: 300_000,
   expect: { timeout: 30_000 },
   use: {

@@ -9,7 +9,12 @@ let landlord
 
 test.beforeAll(async () => {
   await seedDemoIfEmpty(process.env.E2E_API_URL, process.env.E2E_DATABASE_URL)
-  landlord = { session: await callApi(null, 'POST', '/auth/login', { email: DEMO_LOGINS.landlord.email, password: DEMO_PASSWORD }) }
+  landlord = {
+    session: await callApi(null, 'POST', '/auth/login', {
+      email: DEMO_LOGINS.landlord.email,
+      password: DEMO_PASSWORD,
+    }),
+  }
 })
 
 test('leads from the attention summary to the overdue service', async ({ openPhone }) => {
@@ -71,7 +76,9 @@ test('shares an inventory PDF with serial numbers and the total value', async ({
   expect(bytes.length).toBeGreaterThan(1000)
 })
 
-test('asks for the typed name before deleting a property with a signed report', async ({ openPhone }) => {
+test('asks for the typed name before deleting a property with a signed report', async ({
+  openPhone,
+}) => {
   const phone = await openPhone(landlord)
   await phone.tap(/^Flat 3B/)
   await phone.tap('More actions')

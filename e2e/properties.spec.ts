@@ -67,7 +67,9 @@ test('keeps an edit that the server refuses, and shows why', async ({ openPhone 
   await phone.tap('Edit property')
   await phone.fill('Notes', 'Stopcock is under the sink')
   await phone.tap('Save property')
-  await queryServerDatabase("update memberships set role = 'viewer' where user_id = $1", [manager.id])
+  await queryServerDatabase("update memberships set role = 'viewer' where user_id = $1", [
+    manager.id,
+  ])
   await phone.setAirplaneMode(false)
   await phone.tap('1 change needs your attention.')
   await phone.expectText('You do not have permission')

@@ -12,9 +12,24 @@ export function AttentionCard({ summary }: { summary: PortfolioSummary }): React
   if (expiringCount + overdueCount + draftCount === 0) return null
   return (
     <Card isHighlighted style={tw`mt-2 flex-row gap-3 py-3`}>
-      <Stat value={expiringCount.toLocaleString()} label={t('properties.attention.expiring')} color={expiringCount ? 'warning' : 'secondary'} onPress={() => router.navigate('/alerts')} />
-      <Stat value={overdueCount.toLocaleString()} label={t('properties.attention.overdue')} color={overdueCount ? 'danger' : 'secondary'} onPress={() => router.push('/services/due')} />
-      <Stat value={draftCount.toLocaleString()} label={t('properties.attention.drafts')} color={draftCount ? 'accent' : 'secondary'} onPress={() => router.push('/inspections')} />
+      <Stat
+        value={expiringCount.toLocaleString()}
+        label={t('properties.attention.expiring')}
+        color={expiringCount ? 'warning' : 'secondary'}
+        onPress={() => router.navigate('/alerts')}
+      />
+      <Stat
+        value={overdueCount.toLocaleString()}
+        label={t('properties.attention.overdue')}
+        color={overdueCount ? 'danger' : 'secondary'}
+        onPress={() => router.push('/services/due')}
+      />
+      <Stat
+        value={draftCount.toLocaleString()}
+        label={t('properties.attention.drafts')}
+        color={draftCount ? 'accent' : 'secondary'}
+        onPress={() => router.push('/inspections')}
+      />
     </Card>
   )
 }

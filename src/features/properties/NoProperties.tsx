@@ -11,12 +11,28 @@ import { loadSyncState } from '@/sync/syncState'
 export function NoProperties(): ReactElement {
   const { t } = useTranslation()
   const syncState = useLiveQuery(loadSyncState)
-  const isBlocked = useSyncStatus(({ isConnected, errorCode }) => !isConnected || errorCode !== null)
+  const isBlocked = useSyncStatus(
+    ({ isConnected, errorCode }) => !isConnected || errorCode !== null,
+  )
   const addProperty = (): void => router.push('/properties/new')
 
   if (syncState?.completedAt) {
-    return <EmptyState icon={House} title={t('properties.empty.title')} message={t('properties.empty.message')} action={{ label: t('properties.empty.action'), onPress: addProperty, isAdd: true }} />
+    return (
+      <EmptyState
+        icon={House}
+        title={t('properties.empty.title')}
+        message={t('properties.empty.message')}
+        action={{ label: t('properties.empty.action'), onPress: addProperty, isAdd: true }}
+      />
+    )
   }
   if (!syncState || !isBlocked) return <Skeleton />
-  return <EmptyState icon={CloudOff} title={t('common.waitingForConnection')} message={t('properties.firstSyncMessage')} action={{ label: t('properties.add'), onPress: addProperty }} />
+  return (
+    <EmptyState
+      icon={CloudOff}
+      title={t('common.waitingForConnection')}
+      message={t('properties.firstSyncMessage')}
+      action={{ label: t('properties.add'), onPress: addProperty }}
+    />
+  )
 }

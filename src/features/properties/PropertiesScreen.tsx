@@ -30,8 +30,17 @@ export function PropertiesScreen(): ReactElement {
 
   const actions = (
     <>
-      <IconButton icon={Wrench} label={t('properties.serviceHistory')} onPress={() => router.push('/services')} />
-      <IconButton isFilled icon={Plus} label={t('properties.add')} onPress={() => router.push('/properties/new')} />
+      <IconButton
+        icon={Wrench}
+        label={t('properties.serviceHistory')}
+        onPress={() => router.push('/services')}
+      />
+      <IconButton
+        isFilled
+        icon={Plus}
+        label={t('properties.add')}
+        onPress={() => router.push('/properties/new')}
+      />
     </>
   )
   return (
@@ -39,7 +48,11 @@ export function PropertiesScreen(): ReactElement {
       <View style={tw`px-4 pb-2`}>
         <SearchField value={query} onChangeText={setQuery} placeholder={t('search.placeholder')} />
       </View>
-      {query.trim() ? <SearchResultList query={query.trim()} /> : <PropertyList summary={summary} today={today} />}
+      {query.trim() ? (
+        <SearchResultList query={query.trim()} />
+      ) : (
+        <PropertyList summary={summary} today={today} />
+      )}
     </Screen>
   )
 }

@@ -31,7 +31,9 @@ export function PropertyActions({ property }: { property: Schemas['Property'] })
   const { id, permissions } = property
 
   async function shareInventory(): Promise<void> {
-    await previewPdf(await buildInventoryPdf(account.database, property, user.display_name, getToday()))
+    await previewPdf(
+      await buildInventoryPdf(account.database, property, user.display_name, getToday()),
+    )
   }
 
   async function deleteAfterConfirmation(): Promise<void> {
@@ -45,13 +47,42 @@ export function PropertyActions({ property }: { property: Schemas['Property'] })
   function openMenu(): Promise<void> {
     return showMenu(property.name, [
       { label: t('properties.detail.about'), icon: Info, onPress: () => showAboutSheet(property) },
-      permissions.includes('edit_property') && { label: t('properties.detail.edit'), icon: Pencil, onPress: () => router.push(`/properties/${id}/edit`) },
-      { label: t('properties.serviceHistory'), icon: Wrench, onPress: () => router.push(`/services?propertyId=${id}`) },
-      { label: t('properties.detail.moveToGroup'), icon: Folder, onPress: () => choosePropertyGroup(account, property) },
-      permissions.includes('edit_records') && { label: t('properties.detail.import'), icon: Upload, onPress: () => router.push(`/import?propertyId=${id}`) },
-      { label: t('properties.detail.export'), icon: Download, onPress: () => router.push(`/export?propertyId=${id}`) },
-      permissions.includes('hand_over') && { label: t('properties.detail.handOver'), icon: KeyRound, onPress: () => router.push(`/handovers/new?propertyId=${id}`) },
-      permissions.includes('delete_property') && { label: t('properties.detail.delete'), icon: Trash, isDestructive: true, onPress: deleteAfterConfirmation },
+      permissions.includes('edit_property') && {
+        label: t('properties.detail.edit'),
+        icon: Pencil,
+        onPress: () => router.push(`/properties/${id}/edit`),
+      },
+      {
+        label: t('properties.serviceHistory'),
+        icon: Wrench,
+        onPress: () => router.push(`/services?propertyId=${id}`),
+      },
+      {
+        label: t('properties.detail.moveToGroup'),
+        icon: Folder,
+        onPress: () => choosePropertyGroup(account, property),
+      },
+      permissions.includes('edit_records') && {
+        label: t('properties.detail.import'),
+        icon: Upload,
+        onPress: () => router.push(`/import?propertyId=${id}`),
+      },
+      {
+        label: t('properties.detail.export'),
+        icon: Download,
+        onPress: () => router.push(`/export?propertyId=${id}`),
+      },
+      permissions.includes('hand_over') && {
+        label: t('properties.detail.handOver'),
+        icon: KeyRound,
+        onPress: () => router.push(`/handovers/new?propertyId=${id}`),
+      },
+      permissions.includes('delete_property') && {
+        label: t('properties.detail.delete'),
+        icon: Trash,
+        isDestructive: true,
+        onPress: deleteAfterConfirmation,
+      },
     ])
   }
 

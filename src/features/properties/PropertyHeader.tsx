@@ -14,36 +14,67 @@ import { getPropertyTotals } from './queries'
 /** Below this height, in points at the user's text size, the totals move to the About sheet. */
 const MIN_HEIGHT_FOR_TOTALS = 700
 
-export function PropertyTotals({ propertyId, onOpenServices }: { propertyId: string; onOpenServices?: () => void }): ReactElement {
+export function PropertyTotals({
+  propertyId,
+  onOpenServices,
+}: {
+  propertyId: string
+  onOpenServices?: () => void
+}): ReactElement {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const { default_currency: currency } = useCurrentUser()
-  const { itemCount = 0, value = [], serviceSpend = [] } = useLiveQuery(getPropertyTotals, propertyId, useToday()) ?? {}
+  const {
+    itemCount = 0,
+    value = [],
+    serviceSpend = [],
+  } = useLiveQuery(getPropertyTotals, propertyId, useToday()) ?? {}
 
   function formatWholeTotals(totals: CurrencyTotal[]): string {
-    const roundedTotals = totals.map((total) => ({ ...total, hundredths: Math.round(total.hundredths / 100) * 100 }))
+    const roundedTotals = totals.map((total) => ({
+      ...total,
+      hundredths: Math.round(total.hundredths / 100) * 100,
+    }))
     return formatTotals(totals.length > 0 ? roundedTotals : [{ currency, hundredths: 0 }], '\n')
   }
 
   return (
     <View style={tw`flex-row gap-2`}>
       <Card style={tw`flex-1 px-3 py-2`}>
-        <Stat isSmall value={formatWholeTotals(value)} label={t('properties.detail.value', { count: itemCount })} />
+        <Stat
+          isSmall
+          value={formatWholeTotals(value)}
+          label={t('properties.detail.value', { count: itemCount })}
+        />
       </Card>
       <Card onPress={onOpenServices} style={tw`flex-1 px-3 py-2`}>
-        <Stat isSmall value={formatWholeTotals(serviceSpend)} label={t('properties.detail.serviceSpend')} />
+        <Stat
+          isSmall
+          value={formatWholeTotals(serviceSpend)}
+          label={t('properties.detail.serviceSpend')}
+        />
       </Card>
     </View>
   )
 }
 
-export function PropertyHeader({ property, onPress }: { property: Schemas['Property']; onPress: () => void }): ReactElement {
+export function PropertyHeader({
+  property,
+  onPress,
+}: {
+  property: Schemas['Property']
+  onPress: () => void
+}): ReactElement {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const { height, fontScale } = useWindowDimensions()
   return (
     <>
-      <Touchable accessibilityHint={t('properties.detail.about')} onPress={onPress} style={tw`flex-row items-center gap-3`}>
+      <Touchable
+        accessibilityHint={t('properties.detail.about')}
+        onPress={onPress}
+        style={tw`flex-row items-center gap-3`}
+      >
         <PropertyCover property={property} style={tw`h-20 w-24`} />
         <View style={tw`flex-1`}>
           <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
@@ -60,7 +91,12 @@ export function PropertyHeader({ property, onPress }: { property: Schemas['Prope
           </View>
         </View>
       </Touchable>
-      {height / fontScale >= MIN_HEIGHT_FOR_TOTALS && <PropertyTotals propertyId={property.id} onOpenServices={() => router.push(`/services?propertyId=${property.id}`)} />}
+      {height / fontScale >= MIN_HEIGHT_FOR_TOTALS && (
+        <PropertyTotals
+          propertyId={property.id}
+          onOpenServices={() => router.push(`/services?propertyId=${property.id}`)}
+        />
+      )}
     </>
   )
 }

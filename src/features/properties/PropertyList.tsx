@@ -15,14 +15,21 @@ import { DEFAULT_FILTER, listPropertyCards, type PortfolioSummary } from './quer
 
 export const PROPERTY_PAGE_SIZE = 12
 
-export function PropertyList({ summary, today }: { summary: PortfolioSummary; today: string }): ReactElement {
+export function PropertyList({
+  summary,
+  today,
+}: {
+  summary: PortfolioSummary
+  today: string
+}): ReactElement {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const [filter, setFilter] = useState(DEFAULT_FILTER)
   const [limit, setLimit] = useState(PROPERTY_PAGE_SIZE)
   const cards = useLiveQuery(listPropertyCards, filter, today, limit)
   const groupId = typeof filter.collection === 'object' ? filter.collection.groupId : null
-  const canInviteToGroup = !!groupId && !!cards?.some(({ property }) => property.permissions.includes('manage_members'))
+  const canInviteToGroup =
+    !!groupId && !!cards?.some(({ property }) => property.permissions.includes('manage_members'))
 
   return (
     <FlashList
@@ -40,9 +47,29 @@ export function PropertyList({ summary, today }: { summary: PortfolioSummary; to
         </>
       }
       ListEmptyComponent={
-        cards && <EmptyState icon={Funnel} title={t('properties.filter.emptyTitle')} message={t('properties.filter.emptyMessage')} action={{ label: t('properties.filter.reset'), onPress: () => setFilter(DEFAULT_FILTER) }} />
+        cards && (
+          <EmptyState
+            icon={Funnel}
+            title={t('properties.filter.emptyTitle')}
+            message={t('properties.filter.emptyMessage')}
+            action={{
+              label: t('properties.filter.reset'),
+              onPress: () => setFilter(DEFAULT_FILTER),
+            }}
+          />
+        )
       }
-      ListFooterComponent={canInviteToGroup ? <Button variant="plain" icon={UserPlus} label={t('properties.filter.inviteToGroup')} onPress={() => router.push(`/members/invite?groupId=${groupId}`)} style={tw`mt-2`} /> : null}
+      ListFooterComponent={
+        canInviteToGroup ? (
+          <Button
+            variant="plain"
+            icon={UserPlus}
+            label={t('properties.filter.inviteToGroup')}
+            onPress={() => router.push(`/members/invite?groupId=${groupId}`)}
+            style={tw`mt-2`}
+          />
+        ) : null
+      }
     />
   )
 }

@@ -18,7 +18,12 @@ export function PropertyScreen(): ReactElement {
   const { Pager } = usePlatform()
   const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>()
   const property = useRecord('properties', id)
-  const [index, setIndex] = useState(Math.max(PROPERTY_TABS.findIndex(({ key }) => key === tab), 0))
+  const [index, setIndex] = useState(
+    Math.max(
+      PROPERTY_TABS.findIndex(({ key }) => key === tab),
+      0,
+    ),
+  )
   if (!property) return <RecordFallbackScreen record={property} />
 
   return (
@@ -27,7 +32,11 @@ export function PropertyScreen(): ReactElement {
         <PropertyHeader property={property} onPress={() => showAboutSheet(property)} />
         <PendingHandoverCard property={property} />
       </View>
-      <TabStrip labels={PROPERTY_TABS.map(({ key }) => t(`properties.tabs.${key}`))} index={index} onIndexChange={setIndex} />
+      <TabStrip
+        labels={PROPERTY_TABS.map(({ key }) => t(`properties.tabs.${key}`))}
+        index={index}
+        onIndexChange={setIndex}
+      />
       <Pager index={index} onIndexChange={setIndex}>
         {PROPERTY_TABS.map(({ key, Content }) => (
           <Content key={key} property={property} />

@@ -2,7 +2,15 @@ import { html, type SafeHtml } from '@domain/html'
 import { getWarrantyStatus } from '@domain/warranty'
 import type { Schemas } from '@/api/types'
 import type { DatabaseReader } from '@/database/reader'
-import { prependHeading, renderBrand, renderFacts, renderNote, renderPhoto, renderStats, type PdfDocument } from '@/features/pdf'
+import {
+  prependHeading,
+  renderBrand,
+  renderFacts,
+  renderNote,
+  renderPhoto,
+  renderStats,
+  type PdfDocument,
+} from '@/features/pdf'
 import { t } from '@/i18n'
 import { groupBy } from '@/lib/arrays'
 import { formatDate } from '@/lib/dates'
@@ -25,16 +33,27 @@ const STYLES = `
 
 function describeWarranty(item: Item, today: string): string {
   const status = getWarrantyStatus(item, today)
-  if (status === 'lifetime' || !item.effective_warranty_end) return status === 'lifetime' ? t('properties.inventory.lifetime') : ''
-  return t(status === 'expired' ? 'properties.inventory.ended' : 'properties.inventory.until', { date: formatDate(item.effective_warranty_end) })
+  if (status === 'lifetime' || !item.effective_warranty_end)
+    return status === 'lifetime' ? t('properties.inventory.lifetime') : ''
+  return t(status === 'expired' ? 'properties.inventory.ended' : 'properties.inventory.until', {
+    date: formatDate(item.effective_warranty_end),
+  })
 }
 
 function renderItem(item: Item, hasReceipt: boolean, today: string): SafeHtml {
   const facts = renderFacts([
     { label: t('properties.inventory.serial'), value: item.serial ?? '', isFigure: true },
-    { label: t('properties.inventory.bought'), value: [item.purchase_date && formatDate(item.purchase_date), item.seller].filter(Boolean).join(', ') },
+    {
+      label: t('properties.inventory.bought'),
+      value: [item.purchase_date && formatDate(item.purchase_date), item.seller]
+        .filter(Boolean)
+        .join(', '),
+    },
     { label: t('properties.inventory.warranty'), value: describeWarranty(item, today) },
-    { label: t('properties.inventory.receipt'), value: hasReceipt ? t('properties.inventory.onFile') : '' },
+    {
+      label: t('properties.inventory.receipt'),
+      value: hasReceipt ? t('properties.inventory.onFile') : '',
+    },
   ])
   return html`<div class="card item">
     ${item.photo_key && html`<div class="thumbnail">${renderPhoto({ storageKey: item.photo_key })}</div>`}
@@ -47,8 +66,15 @@ function renderItem(item: Item, hasReceipt: boolean, today: string): SafeHtml {
 }
 
 /** Every item by room, with what an insurer asks for. */
-export async function buildInventoryPdf(database: DatabaseReader, property: Schemas['Property'], authorName: string, today: string): Promise<PdfDocument> {
-  const items = await database.list('items', 'where scope_id = ? order by room_key, sort_name', [property.id])
+export async function buildInventoryPdf(
+  database: DatabaseReader,
+  property: Schemas['Property'],
+  authorName: string,
+  today: string,
+): Promise<PdfDocument> {
+  const items = await database.list('items', 'where scope_id = ? order by room_key, sort_name', [
+    property.id,
+  ])
   const { value } = await getPropertyTotals(database, property.id, today)
   const idsWithReceipt = new Set(await listItemIdsWithReceipt(database, property.id))
 
@@ -63,11 +89,16 @@ export async function buildInventoryPdf(database: DatabaseReader, property: Sche
     ])}
     ${renderStats([
       { label: t('properties.tabs.items'), value: items.length.toLocaleString() },
-      ...value.map((total) => ({ label: t('properties.inventory.total'), value: formatTotals([total]) })),
+      ...value.map((total) => ({
+        label: t('properties.inventory.total'),
+        value: formatTotals([total]),
+      })),
       { label: t('properties.inventory.withReceipt'), value: idsWithReceipt.size.toLocaleString() },
     ])}`
 
-  const rooms = [...groupBy(items, (item) => item.room?.trim().toLowerCase() ?? '').values()].flatMap((roomItems) =>
+  const rooms = [
+    ...groupBy(items, (item) => item.room?.trim().toLowerCase() ?? '').values(),
+  ].flatMap((roomItems) =>
     prependHeading(
       html`<h2>${roomItems[0]?.room || t('properties.inventory.noRoom')}</h2>`,
       roomItems.map((item) => renderItem(item, idsWithReceipt.has(item.id), today)),

@@ -8,5 +8,9 @@ import { t } from '@/i18n'
 const ICONS: Record<PropertyType, LucideIcon> = { house: House, flat: Building, commercial: Store }
 
 export function listTypeOptions(): { value: PropertyType; label: string; icon: LucideIcon }[] {
-  return PROPERTY_TYPES.map((value) => ({ value, label: t(`properties.types.${value}`), icon: ICONS[value] }))
+  return PROPERTY_TYPES.map((value) => ({
+    value,
+    label: t(`properties.types.${value}`),
+    icon: ICONS[value],
+  }))
 }

@@ -25,8 +25,10 @@ export interface PropertyCardData {
 }
 
 // A unary + keeps SQLite from choosing that column's index over the property's.
-const NEXT_EXPIRY = 'from items where scope_id = properties.id and warranty_end >= today order by warranty_end limit 1'
-const FIRST_OVERDUE = 'from service_schedules where scope_id = properties.id and +next_due_date < today order by +next_due_date limit 1'
+const NEXT_EXPIRY =
+  'from items where scope_id = properties.id and warranty_end >= today order by warranty_end limit 1'
+const FIRST_OVERDUE =
+  'from service_schedules where scope_id = properties.id and +next_due_date < today order by +next_due_date limit 1'
 
 const ORDER_CLAUSES: Record<PropertySortOrder, string> = {
   name: 'sort_name',
@@ -37,22 +39,39 @@ const ORDER_CLAUSES: Record<PropertySortOrder, string> = {
 const COLLECTION_CONDITIONS = {
   all: '1',
   mine: "role = 'owner'",
-  shared: "(role <> 'owner' or (select count(*) from memberships where scope_id = properties.id and status = 'active') > 1)",
+  shared:
+    "(role <> 'owner' or (select count(*) from memberships where scope_id = properties.id and status = 'active') > 1)",
 }
 
-function buildCondition({ collection, type }: PropertyFilter): { sql: string; parameters: SqlValue[] } {
+function buildCondition({ collection, type }: PropertyFilter): {
+  sql: string
+  parameters: SqlValue[]
+} {
   const { sql, parameters } =
     typeof collection === 'object'
-      ? { sql: 'id in (select property_id from property_preferences where group_id = ?)', parameters: [collection.groupId] }
+      ? {
+          sql: 'id in (select property_id from property_preferences where group_id = ?)',
+          parameters: [collection.groupId],
+        }
       : { sql: COLLECTION_CONDITIONS[collection], parameters: [] }
   return { sql: `${sql} and type = coalesce(?, type)`, parameters: [...parameters, type] }
 }
 
 /** The inner query applies `limit` first, so the counts are computed for those rows only. */
-export async function listPropertyCards(database: DatabaseReader, filter: PropertyFilter, today: string, limit: number): Promise<PropertyCardData[]> {
+export async function listPropertyCards(
+  database: DatabaseReader,
+  filter: PropertyFilter,
+  today: string,
+  limit: number,
+): Promise<PropertyCardData[]> {
   const condition = buildCondition(filter)
   const order = ORDER_CLAUSES[filter.sortOrder]
-  const rows = await database.query<{ record: string; itemCount: number; item: string | null; schedule: string | null }>(
+  const rows = await database.query<{
+    record: string
+    itemCount: number
+    item: string | null
+    schedule: string | null
+  }>(
     `select record,
        (select count(*) from items where scope_id = properties.id) as itemCount,
        (select record ${NEXT_EXPIRY}) as item,
@@ -79,7 +98,10 @@ export interface PortfolioSummary {
   draftCount: number
 }
 
-export async function summarisePortfolio(database: DatabaseReader, today: string): Promise<PortfolioSummary | undefined> {
+export async function summarisePortfolio(
+  database: DatabaseReader,
+  today: string,
+): Promise<PortfolioSummary | undefined> {
   const [summary] = await database.query<PortfolioSummary>(
     `select (select count(*) from properties) as propertyCount,
        (select count(*) from items where scope_id in (select id from properties) and warranty_end between ? and ?) as expiringCount,
@@ -91,7 +113,10 @@ export async function summarisePortfolio(database: DatabaseReader, today: string
 }
 
 export function listUsedGroups(database: DatabaseReader): Promise<Schemas['Label'][]> {
-  return database.list('property_groups', 'where id in (select group_id from property_preferences) order by sort_name')
+  return database.list(
+    'property_groups',
+    'where id in (select group_id from property_preferences) order by sort_name',
+  )
 }
 
 export interface PropertyTotals {
@@ -101,7 +126,11 @@ export interface PropertyTotals {
   serviceSpend: CurrencyTotal[]
 }
 
-export async function getPropertyTotals(database: DatabaseReader, propertyId: string, today: string): Promise<PropertyTotals> {
+export async function getPropertyTotals(
+  database: DatabaseReader,
+  propertyId: string,
+  today: string,
+): Promise<PropertyTotals> {
   const [valueRows, serviceSpend] = await Promise.all([
     database.query<CurrencyTotal & { itemCount: number }>(
       `select currency, total(price_hundredths) as hundredths, count(*) as itemCount
@@ -116,15 +145,23 @@ export async function getPropertyTotals(database: DatabaseReader, propertyId: st
   ])
   return {
     itemCount: valueRows.reduce((sum, row) => sum + row.itemCount, 0),
-    value: valueRows.filter(({ hundredths }) => hundredths > 0).map(({ currency, hundredths }) => ({ currency, hundredths })),
+    value: valueRows
+      .filter(({ hundredths }) => hundredths > 0)
+      .map(({ currency, hundredths }) => ({ currency, hundredths })),
     serviceSpend,
   }
 }
 
-export type PropertyContents = Record<'items' | 'documents' | 'serviceRecords' | 'draftReports' | 'finalReports' | 'otherMembers', number>
+export type PropertyContents = Record<
+  'items' | 'documents' | 'serviceRecords' | 'draftReports' | 'finalReports' | 'otherMembers',
+  number
+>
 
 /** What deleting the property would remove. */
-export async function countPropertyContents(database: DatabaseReader, propertyId: string): Promise<PropertyContents | undefined> {
+export async function countPropertyContents(
+  database: DatabaseReader,
+  propertyId: string,
+): Promise<PropertyContents | undefined> {
   const [contents] = await database.query<PropertyContents>(
     `select (select count(*) from items where scope_id = properties.id) as items,
        (select count(*) from documents where scope_id = properties.id) as documents,
@@ -138,7 +175,10 @@ export async function countPropertyContents(database: DatabaseReader, propertyId
   return contents
 }
 
-export async function listItemIdsWithReceipt(database: DatabaseReader, propertyId: string): Promise<string[]> {
+export async function listItemIdsWithReceipt(
+  database: DatabaseReader,
+  propertyId: string,
+): Promise<string[]> {
   const rows = await database.query<{ item_id: string }>(
     `select distinct item_id from document_links join documents on documents.id = document_id
      where document_links.scope_id = ? and kind = 'receipt'`,

@@ -19,8 +19,20 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
   if (!results) return <Skeleton />
 
   const rows = toResultRows(results)
-  if (rows.length === 0) return <EmptyState icon={SearchX} title={t('search.empty.title')} message={t('search.empty.message', { query })} />
-  const hasMore = [results.properties, results.items, results.documents, results.serviceRecords].some(({ length }) => length === limit)
+  if (rows.length === 0)
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('search.empty.title')}
+        message={t('search.empty.message', { query })}
+      />
+    )
+  const hasMore = [
+    results.properties,
+    results.items,
+    results.documents,
+    results.serviceRecords,
+  ].some(({ length }) => length === limit)
 
   return (
     <FlashList
@@ -30,7 +42,15 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={tw`px-4 pb-6`}
-      ListFooterComponent={hasMore ? <Button variant="plain" label={t('search.showMore')} onPress={() => setExpansion({ query, limit: limit * 4 })} /> : null}
+      ListFooterComponent={
+        hasMore ? (
+          <Button
+            variant="plain"
+            label={t('search.showMore')}
+            onPress={() => setExpansion({ query, limit: limit * 4 })}
+          />
+        ) : null
+      }
       renderItem={({ item: row }) => (
         <>
           {!!row.heading && (
@@ -39,7 +59,13 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
             </View>
           )}
           <RowGroupCell isFirst={!!row.heading} isLast={row.isLast}>
-            <Row title={row.title} subtitle={row.details.filter(Boolean).join(' · ')} icon={row.icon} hasChevron onPress={() => router.push(row.path)} />
+            <Row
+              title={row.title}
+              subtitle={row.details.filter(Boolean).join(' · ')}
+              icon={row.icon}
+              hasChevron
+              onPress={() => router.push(row.path)}
+            />
           </RowGroupCell>
         </>
       )}

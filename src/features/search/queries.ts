@@ -15,19 +15,39 @@ export interface SearchResults {
 }
 
 /** Unordered in SQL, so that the scan stops at `limit`. */
-function findMatches<Name extends 'properties' | 'items' | 'documents' | 'service_records'>(database: DatabaseReader, table: Name, query: string, limit: number): Promise<RecordOf<Name>[]> {
+function findMatches<Name extends 'properties' | 'items' | 'documents' | 'service_records'>(
+  database: DatabaseReader,
+  table: Name,
+  query: string,
+  limit: number,
+): Promise<RecordOf<Name>[]> {
   const { sql, parameters } = buildSearchCondition('search_text', query)
-  return database.list(table, `where ${sql} and +scope_id in (select id from properties) limit ?`, [...parameters, limit])
+  return database.list(table, `where ${sql} and +scope_id in (select id from properties) limit ?`, [
+    ...parameters,
+    limit,
+  ])
 }
 
-export async function searchPortfolio(database: DatabaseReader, query: string, limit: number): Promise<SearchResults> {
+export async function searchPortfolio(
+  database: DatabaseReader,
+  query: string,
+  limit: number,
+): Promise<SearchResults> {
   const [properties, items, documents, serviceRecords] = await Promise.all([
     findMatches(database, 'properties', query, limit),
     findMatches(database, 'items', query, limit),
     findMatches(database, 'documents', query, limit),
     findMatches(database, 'service_records', query, limit),
   ])
-  const propertyIds = new Set([...items, ...documents, ...serviceRecords].map((record) => record.property_id))
+  const propertyIds = new Set(
+    [...items, ...documents, ...serviceRecords].map((record) => record.property_id),
+  )
   const parents = await database.listByIds('properties', [...propertyIds])
-  return { properties, items, documents, serviceRecords, propertyNames: Object.fromEntries(parents.map(({ id, name }) => [id, name])) }
+  return {
+    properties,
+    items,
+    documents,
+    serviceRecords,
+    propertyNames: Object.fromEntries(parents.map(({ id, name }) => [id, name])),
+  }
 }

@@ -23,14 +23,65 @@ export interface ResultRow extends Result {
 }
 
 function toSection(heading: string, icon: LucideIcon, results: Result[]): ResultRow[] {
-  return results.map((result, index) => ({ ...result, icon, heading: index === 0 ? heading : null, isLast: index === results.length - 1 }))
+  return results.map((result, index) => ({
+    ...result,
+    icon,
+    heading: index === 0 ? heading : null,
+    isLast: index === results.length - 1,
+  }))
 }
 
-export function toResultRows({ properties, items, documents, serviceRecords, propertyNames }: SearchResults): ResultRow[] {
+export function toResultRows({
+  properties,
+  items,
+  documents,
+  serviceRecords,
+  propertyNames,
+}: SearchResults): ResultRow[] {
   return [
-    ...toSection(t('search.properties'), House, properties.map(({ id, name, address }) => ({ id, title: name, details: [address], path: `/properties/${id}` }))),
-    ...toSection(t('search.items'), Package, items.map((item) => ({ id: item.id, title: item.name, details: [propertyNames[item.property_id], item.brand_name, item.serial], path: `/items/${item.id}` }))),
-    ...toSection(t('search.documents'), FileText, documents.map(({ id, title, property_id }) => ({ id, title, details: [propertyNames[property_id]], path: `/documents/${id}` }))),
-    ...toSection(t('search.services'), Wrench, serviceRecords.map((record) => ({ id: record.id, title: record.title ?? record.provider ?? '', details: [propertyNames[record.property_id], record.title && record.provider, formatDate(record.date)], path: `/services/${record.id}` }))),
+    ...toSection(
+      t('search.properties'),
+      House,
+      properties.map(({ id, name, address }) => ({
+        id,
+        title: name,
+        details: [address],
+        path: `/properties/${id}`,
+      })),
+    ),
+    ...toSection(
+      t('search.items'),
+      Package,
+      items.map((item) => ({
+        id: item.id,
+        title: item.name,
+        details: [propertyNames[item.property_id], item.brand_name, item.serial],
+        path: `/items/${item.id}`,
+      })),
+    ),
+    ...toSection(
+      t('search.documents'),
+      FileText,
+      documents.map(({ id, title, property_id }) => ({
+        id,
+        title,
+        details: [propertyNames[property_id]],
+        path: `/documents/${id}`,
+      })),
+    ),
+    ...toSection(
+      t('search.services'),
+      Wrench,
+      serviceRecords.map((record) => ({
+        id: record.id,
+        title: record.title ?? record.provider ?? '',
+        details: [
+          propertyNames[record.property_id],
+          record.title && record.provider,
+          formatDate(record.date),
+        ],
+        path: `/services/${record.id}`,
+      })),
+    ),
   ]
 }

@@ -32,7 +32,8 @@ export const properties = {
     expiring_other: '{{name}} · {{count}} days',
     nextExpiry: 'Next: {{month}}',
   },
-  firstSyncMessage: 'Your properties will appear once this phone is online. You can add a new one now.',
+  firstSyncMessage:
+    'Your properties will appear once this phone is online. You can add a new one now.',
   detail: {
     value_one: 'Value of 1 item',
     value_other: 'Value of {{count, number}} items',
