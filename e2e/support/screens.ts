@@ -13,6 +13,8 @@ const WEB_ONLY_RULES = [
 async function waitForPaint(page) {
   await page.evaluate(async () => {
     await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))
+    // A lazy image on a covered screen would never load.
+    for (const image of document.images) image.loading = 'eager'
     await Promise.allSettled([...document.images].map((image) => image.decode()))
     await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }))
   })
