@@ -1,4 +1,5 @@
 import { getEffectiveWarrantyEnd } from '@domain/warranty'
+import { EMPTY_ITEM_FIELDS } from '@/features/items/mutations'
 import { createId } from '@/lib/ids'
 import { CREATED_AT } from '../testAccount'
 
@@ -9,22 +10,8 @@ export function buildItem(property, fields = {}) {
     id: createId(),
     property_id: property.id,
     name: 'Combi boiler',
-    category_id: null,
-    category_name: null,
-    brand_id: null,
-    brand_name: null,
-    room: null,
-    purchase_date: null,
-    price: null,
     currency: 'GBP',
-    seller: null,
-    serial: null,
-    model_number: null,
-    notes: null,
-    photo_key: null,
-    warranty_months: null,
-    warranty_end: null,
-    has_lifetime_warranty: false,
+    ...EMPTY_ITEM_FIELDS,
     created_by: null,
     ...TIMESTAMPS,
     ...fields,

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { buildItem } from '@test/builders/inventory'
 import { renderApp } from '@test/renderApp'
 import { buildProperty } from '@test/testAccount'
@@ -14,7 +14,7 @@ async function renderEditor(fields = {}, { property = buildProperty(), platform 
 async function saveAndReadBody(account) {
   fireEvent.press(screen.getByText('Save item'))
   await waitFor(() => expect(screen.queryByText('Save item')).toBeNull())
-  return (await listWrites(account.database))[0].body
+  return (await act(() => listWrites(account.database)))[0].body
 }
 
 test.each([

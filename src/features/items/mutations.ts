@@ -24,7 +24,7 @@ type Item = Schemas['Item']
 export type ItemFields = Omit<RequestBody<'updateItem'>, 'updated_at' | 'category_id' | 'brand_id'>
 export type NewItemFields = ItemFields & Pick<Item, 'name' | 'currency'>
 
-const EMPTY_FIELDS = {
+export const EMPTY_ITEM_FIELDS = {
   category_id: null,
   category_name: null,
   brand_id: null,
@@ -61,7 +61,7 @@ export async function buildNewItem(
   fields: NewItemFields,
 ): Promise<Omit<Item, 'updated_at'>> {
   const item = {
-    ...EMPTY_FIELDS,
+    ...EMPTY_ITEM_FIELDS,
     ...fields,
     ...(await addLabelIds(account.database, fields)),
     id: createId(),
