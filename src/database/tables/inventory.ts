@@ -34,8 +34,8 @@ export const items = defineTable<Schemas['Item']>({
     currency: textColumn((item) => item.currency),
   },
   indexes: [
-    ['scope_id', 'room_key', 'sort_name'],
-    ['scope_id', 'category_key', 'sort_name'],
+    ['scope_id', 'room_key', 'sort_name', 'warranty_end', 'has_lifetime_warranty'],
+    ['scope_id', 'category_key', 'sort_name', 'warranty_end', 'has_lifetime_warranty'],
     ['scope_id', 'warranty_end'],
     ['scope_id', 'currency', 'price_hundredths'],
     ['warranty_end', 'id', 'scope_id'],

@@ -84,20 +84,22 @@ test("suggests only this property's rooms", async () => {
   expect(await listRooms(database, property.id)).toEqual([{ name: 'Loft', itemCount: 2 }])
 })
 
-test.each(['room', 'category'])(
-  'reads a page by %s from indexes, with no sort',
-  async (grouping) => {
-    const database = await openDatabase(buildItems({}))
-    const query = jest.spyOn(database, 'query')
-    await listItemEntries(database, FILTER, grouping, 40)
-    const plans = await Promise.all(
-      query.mock.calls.map(([sql, parameters]) =>
-        database.query(`explain query plan ${sql}`, parameters),
-      ),
-    )
-    expect(plans.flat().map(({ detail }) => detail)).toEqual([
-      expect.stringMatching(/^SEARCH items USING INDEX/),
-      expect.stringMatching(/^SEARCH items USING COVERING INDEX/),
-    ])
-  },
-)
+test.each([
+  ['room', null],
+  ['category', null],
+  ['room', 'expired'],
+  ['category', 'none'],
+])('reads a page by %s with status %s from indexes, with no sort', async (grouping, status) => {
+  const database = await openDatabase(buildItems({}))
+  const query = jest.spyOn(database, 'query')
+  await listItemEntries(database, { ...FILTER, status }, grouping, 40)
+  const plans = await Promise.all(
+    query.mock.calls.map(([sql, parameters]) =>
+      database.query(`explain query plan ${sql}`, parameters),
+    ),
+  )
+  expect(plans.flat().map(({ detail }) => detail)).toEqual([
+    expect.stringMatching(/^SEARCH items USING INDEX/),
+    expect.stringMatching(/^SEARCH items USING COVERING INDEX/),
+  ])
+})

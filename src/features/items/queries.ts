@@ -27,20 +27,23 @@ export interface ItemList {
   loadedItemCount: number
 }
 
-/** The SQL form of `getWarrantyStatus`. */
+/**
+ * The SQL form of `getWarrantyStatus`. The unary `+` keeps SQLite on the index that is in list
+ * order; with the index on `warranty_end` it would read and sort every match.
+ */
 function buildStatusCondition({ status, today }: ItemFilter): Condition {
   const lastExpiringDate = getLastExpiringDate(today)
   switch (status) {
     case 'active':
-      return { sql: 'warranty_end > ?', parameters: [lastExpiringDate] }
+      return { sql: '+warranty_end > ?', parameters: [lastExpiringDate] }
     case 'expiring':
-      return { sql: 'warranty_end between ? and ?', parameters: [today, lastExpiringDate] }
+      return { sql: '+warranty_end between ? and ?', parameters: [today, lastExpiringDate] }
     case 'expired':
-      return { sql: 'warranty_end < ?', parameters: [today] }
+      return { sql: '+warranty_end < ?', parameters: [today] }
     case 'lifetime':
       return { sql: 'has_lifetime_warranty = 1', parameters: [] }
     case 'none':
-      return { sql: 'warranty_end is null and has_lifetime_warranty = 0', parameters: [] }
+      return { sql: '+warranty_end is null and has_lifetime_warranty = 0', parameters: [] }
     case null:
       return { sql: '1', parameters: [] }
   }
