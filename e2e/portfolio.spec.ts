@@ -2,6 +2,7 @@ import { DEMO_LOGINS, DEMO_PASSWORD } from '../dev/seed/logins'
 import { seedDemoIfEmpty } from '../dev/seed/seedDemo'
 import { callApi } from './support/backend'
 import { expect, test } from './support/fixtures'
+import { readPdf } from './support/pdf'
 
 // These tests share the demo portfolio and do not change it.
 test.describe.configure({ mode: 'default' })
@@ -72,8 +73,7 @@ test('shares an inventory PDF with serial numbers and the total value', async ({
   await phone.tap('Share inventory')
   await phone.tap(/^Share( PDF)?$/)
   const { bytes } = await phone.readShareSheet()
-  if (process.env.SCRATCH_PDF) require('fs').writeFileSync(process.env.SCRATCH_PDF, bytes)
-  expect(bytes.length).toBeGreaterThan(1000)
+  expect((await readPdf(bytes)).pages.join(' ')).toMatch(/£10,896\.49.*VA-2204-/s)
 })
 
 test('asks for the typed name before deleting a property with a signed report', async ({

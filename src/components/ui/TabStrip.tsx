@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { useTheme } from '@/theme'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
+
+const NARROW_WIDTH = 360
 
 interface TabStripProps {
   labels: string[]
@@ -12,6 +14,7 @@ interface TabStripProps {
 
 export function TabStrip({ labels, index, onIndexChange }: TabStripProps): ReactElement {
   const { tw } = useTheme()
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH
   return (
     <View style={tw`mx-4 border-b border-outline`}>
       <ScrollView
@@ -33,7 +36,10 @@ export function TabStrip({ labels, index, onIndexChange }: TabStripProps): React
                 isSelected ? 'border-accent' : 'border-transparent',
               )}
             >
-              <Text variant="tab" color={isSelected ? 'accent' : 'secondary'}>
+              <Text
+                variant={isNarrow ? 'label' : 'tab'}
+                color={isSelected ? 'accent' : 'secondary'}
+              >
                 {label}
               </Text>
             </Touchable>

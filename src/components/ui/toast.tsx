@@ -15,12 +15,15 @@ function ToastCard({
   message?: string
   tone: 'success' | 'danger'
 }): ReactElement | null {
-  const { tw } = useTheme()
+  const { tw, colors } = useTheme()
   if (!message) return null
   return (
     <View
       role="alert"
-      style={tw`mx-4 flex-row items-center gap-3 rounded-card border border-${tone} bg-surface px-4 py-3`}
+      style={[
+        tw`mx-4 min-h-14 flex-row items-center gap-3 self-stretch rounded-card border border-${tone} bg-${tone}-tint px-4 py-3`,
+        { boxShadow: `0 6px 20px ${colors.scrim}` },
+      ]}
     >
       <Icon icon={tone === 'success' ? CircleCheck : CircleAlert} color={tone} />
       <Text variant="label" style={tw`shrink`}>

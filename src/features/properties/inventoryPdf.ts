@@ -106,7 +106,7 @@ export async function buildInventoryPdf(
   )
   return {
     title: t('properties.inventory.title', { name: property.name, date: today }),
-    reference: t('properties.inventory.reference', { date: today }),
+    reference: t('properties.inventory.heading'),
     styles: STYLES,
     blocks: [summary, ...rooms],
   }

@@ -49,7 +49,6 @@ export const properties = {
   },
   inventory: {
     title: 'Inventory - {{name}} - {{date}}',
-    reference: 'Inventory of {{date}}',
     heading: 'Contents inventory',
     date: 'Date',
     author: 'Prepared by',
