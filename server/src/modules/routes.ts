@@ -3,6 +3,8 @@ import { accountRoutes } from './accounts/routes'
 import { alertRoutes } from './alerts/routes'
 import { unsubscribeRoutes } from './alerts/unsubscribeRoutes'
 import { documentRoutes } from './documents/routes'
+import { exportRoutes } from './exports/routes'
+import { importRoutes } from './imports/routes'
 import { fileRoutes } from './files/routes'
 import { handoverRoutes } from './handovers/routes'
 import { inboxRoutes } from './inbox/routes'
@@ -30,6 +32,8 @@ export async function registerRoutes(app: FastifyInstance): Promise<void> {
   await app.register(preferenceRoutes)
   await app.register(labelRoutes)
   await app.register(itemRoutes)
+  await app.register(importRoutes)
+  await app.register(exportRoutes)
   await app.register(documentRoutes)
   await app.register(inspectionRoutes)
   await app.register(reportTemplateRoutes)

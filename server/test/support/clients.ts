@@ -30,11 +30,11 @@ export function createClient(server, token) {
     put: (url, body, headers) => send('PUT', url, body, headers),
     patch: (url, body, headers) => send('PATCH', url, body, headers),
     delete: (url, headers) => send('DELETE', url, undefined, headers),
-    upload(bytes, fields = {}, url = '/files') {
+    upload(bytes, fields = {}, url = '/files', headers = {}) {
       const form = new FormData()
       form.append('file', new Blob([bytes]), 'upload')
       for (const [name, value] of Object.entries(fields)) form.append(name, value)
-      return send('POST', url, form)
+      return send('POST', url, form, headers)
     },
   }
 }

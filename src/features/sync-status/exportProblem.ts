@@ -1,7 +1,7 @@
 import { strToU8, zipSync, type Zippable } from 'fflate'
 import { FILE_EXTENSIONS } from '@domain/limits'
 import { t } from '@/i18n'
-import { createFileName } from '@/lib/fileNames'
+import { createFileName } from '@domain/fileNames'
 import type { Platform } from '@/platform/types'
 import type { Account } from '@/sync/account'
 import { detectMimeType } from '@/sync/fileStore'

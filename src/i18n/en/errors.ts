@@ -40,6 +40,18 @@ export const errors = {
   unsupported_file_type: 'Choose a JPEG, PNG or HEIC photo, or a PDF.',
   image_too_large: 'That image is too large. The limit is 50 megapixels.',
   corrupt_file: 'That file is damaged and can’t be opened.',
+  import_not_utf8:
+    'This file isn’t saved as UTF-8, so accents and symbols would come out wrong. In your spreadsheet, choose Save As, then “CSV UTF-8”.',
+  import_workbook:
+    'This is a workbook, such as an Excel file, not a CSV file. Open it and choose Save As, then “CSV UTF-8”.',
+  import_not_csv:
+    'This is a picture, PDF or ZIP file, not a CSV file. Choose a list saved as “CSV UTF-8”.',
+  import_unclosed_quote:
+    'A quotation mark (") in this file isn’t closed properly. Open the file in your spreadsheet, correct that cell and save it again.',
+  import_empty: 'This file has no rows to import. It needs a row of headings with items below it.',
+  import_too_many_rows: 'This file has more than 10,000 rows. Split it and import each part.',
+  import_too_many_columns: 'This file has more than 200 columns. Delete the ones you don’t need.',
+  import_invalid: 'Some rows can’t be imported, so nothing was added. Check them and try again.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
   tls_required: 'The connection is not secure, so nothing was saved.',
   storage_full: 'The server is out of space. Your files are safe on this phone.',

@@ -17,7 +17,7 @@ import {
   updateFields,
 } from '@/http/schemas'
 
-const EditableFields = Type.Object({
+export const EditableFields = Type.Object({
   name: Name,
   category_id: allowNull(Id),
   category_name: allowNull(Label),

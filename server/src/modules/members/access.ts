@@ -13,7 +13,7 @@ export const ROLE_PERMISSIONS: Record<Role, Permission[]> = {
   viewer: ['read'],
 }
 
-function assertPermission(role: Role, permission: Permission): void {
+export function assertPermission(role: Role, permission: Permission): void {
   if (!ROLE_PERMISSIONS[role].includes(permission)) {
     throw new ApiError(403, 'forbidden', `Role ${role} lacks the permission ${permission}`)
   }
