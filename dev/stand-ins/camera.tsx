@@ -1,15 +1,27 @@
 import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react'
 import type { Camera, ViewfinderProps } from '@/platform/types'
+import { drawReceipt } from '../drawings/receipt'
 import { drawRoom } from '../drawings/room'
 import { createPermissionGate, device, subscribeToDevice } from './device'
 
 let captureCount = 0
 
+const RECEIPT = {
+  seller: 'Harbour Electrical',
+  date: '4 January 2026',
+  name: 'Cordless vacuum',
+  price: '329.99',
+}
+
+function drawScene(): string {
+  return location.pathname === '/scan' ? drawReceipt(RECEIPT) : drawRoom(captureCount)
+}
+
 function getNextImage(): string {
   const { cameraImages } = device
   return (
     cameraImages[captureCount % cameraImages.length] ??
-    `data:image/svg+xml,${encodeURIComponent(drawRoom(captureCount))}`
+    `data:image/svg+xml,${encodeURIComponent(drawScene())}`
   )
 }
 

@@ -63,6 +63,8 @@ describe('purchase date', () => {
     ['4 février 2026', '2026-02-04'],
     ['23/03/202614:05', '2026-03-23'],
     ['23/O3/2O26', '2026-03-23'],
+    ['Mon Mar 23 20:49:53 2026', '2026-03-23'],
+    ['2303/2026', '2026-03-23'],
     ['31/02/2026', null],
   ])('reads %s as %s', (text, expected) => {
     expect(parse([text, TOTAL]).fields.purchase_date).toBe(expected)

@@ -49,10 +49,6 @@ export function drawReceiptPng(text = RECEIPT_TEXT) {
   return drawCanvas(text).toBuffer('image/png')
 }
 
-export function drawReceiptJpeg(text = RECEIPT_TEXT) {
-  return drawCanvas(text).toBuffer('image/jpeg')
-}
-
 export function drawReceiptPdf(text = RECEIPT_TEXT) {
   const document = new PDFDocument()
   paintReceipt(document.beginPage(WIDTH, getHeight(text)), text)

@@ -46,6 +46,7 @@ const FIXED_ORDER_PATTERNS = [
   `${START}(?<year>20\\d\\d) ?[-/.] ?(?<month>\\d\\d?) ?[-/.] ?(?<day>\\d\\d?)(?!\\d(?!\\d?:))`,
   `${START}${DAY}[-/., ]*(?:of |de )?${MONTH}[-/.,' ]*(?:de )?${YEAR}`,
   `(?<![a-z])${MONTH}[-/., ]*${DAY}[-/.,'′’ ]+${YEAR}`,
+  `(?<![a-z])${MONTH} ?${DAY} ?\\d\\d:\\d\\d(?::\\d\\d)? ?(?<year>20\\d\\d)`,
   `${START}(?<year>20\\d\\d)[-/. ]${MONTH}[-/. ](?<day>\\d\\d?)(?!\\d)`,
 ].map((source) => new RegExp(source, 'g'))
 
@@ -59,6 +60,7 @@ const DAMAGED_PATTERNS = [
   `${START}(?<day>\\d\\d)[-/.,:17 ]{1,2}(?<month>\\d\\d)[-/.,:17 ]{0,2}(?<year>20\\d\\d)(?!\\d(?!\\d?:))`,
   `${START}(?<day>\\d\\d)[-/.,](?<month>\\d\\d)[-/.,: ](?<year>\\d\\d)(?= +\\d\\d?:\\d\\d)`,
   `(?<![\\da-z#])(?<year>20\\d\\d)(?<month>\\d\\d)(?<day>\\d\\d)(?= +\\d\\d?:\\d\\d)`,
+  `${START}(?<day>\\d\\d)(?<month>\\d\\d)/(?<year>20\\d\\d)(?![\\d/])`,
   `(?<=dat(?:e|um)\\W*)(?<day>\\d\\d)\\W?(?<month>\\d\\d)\\W?${YEAR}`,
 ].map((source) => new RegExp(source, 'g'))
 

@@ -39,7 +39,7 @@ function findPrintedOrder(mentions: DateMention[]): boolean | undefined {
 function scoreMention({ precedingText, row, isDamaged }: LocatedMention): number {
   const label = precedingText.slice(-LABEL_LENGTH)
   if (OTHER_DATE_LABEL.test(label) && !ISSUE_LABEL.test(label)) return 0.2
-  const labelScore = ISSUE_LABEL.test(precedingText) ? 4 : Number(DATE_LABEL.test(label))
+  const labelScore = ISSUE_LABEL.test(precedingText) ? 8 : Number(DATE_LABEL.test(label))
   return (1 + labelScore + Number(TIME.test(row.text))) * (isDamaged ? 0.5 : 1)
 }
 
