@@ -26,7 +26,7 @@ export function StatusRow({
   const { tw } = useTheme()
   const { run } = useAction(() => onPress?.())
   const Container = onPress ? Touchable : View
-  const lineStyle = tw`flex-row items-center gap-2`
+  const lineStyle = tw`flex-row flex-wrap items-center gap-x-2 gap-y-0.5`
   return (
     <Container
       {...(onPress && { onPress: () => run() })}
@@ -35,14 +35,14 @@ export function StatusRow({
       {leading}
       <View style={tw`flex-1 gap-0.5`}>
         <View style={lineStyle}>
-          <Text variant="strong" numberOfLines={1} style={tw`shrink`}>
+          <Text variant="strong" numberOfLines={1} style={tw`max-w-full`}>
             {title}
           </Text>
-          {chipLine === 'title' && <View>{chip}</View>}
+          {chipLine === 'title' && chip}
         </View>
         <View style={lineStyle}>
           {chipLine === 'detail' && chip}
-          <Text variant="detail" numberOfLines={1} ellipsizeMode="middle" style={tw`flex-1`}>
+          <Text variant="detail" numberOfLines={1} ellipsizeMode="middle" style={tw`max-w-full`}>
             {detail}
           </Text>
         </View>
