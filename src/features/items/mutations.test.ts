@@ -1,4 +1,5 @@
 import { buildDocument, buildDocumentLink, buildItem, buildLabel } from '@test/builders/inventory'
+import { buildServiceRecord, buildServiceSchedule } from '@test/builders/services'
 import { buildProperty, buildUser, openTestAccount } from '@test/testAccount'
 import { createId } from '@/lib/ids'
 import { listWrites } from '@/sync/outboxRows'
@@ -66,11 +67,10 @@ test('changes more items than SQLite has parameters in one request', async () =>
 
 test("deletes an item's service history and links with it", async () => {
   const [item, document] = [buildItem(property), buildDocument(property)]
-  const parentIds = { property_id: property.id, item_id: item.id }
-  const record = { id: createId(), ...parentIds }
+  const record = buildServiceRecord(item)
   const dependants = {
     service_records: [record],
-    service_schedules: [{ id: createId(), ...parentIds }],
+    service_schedules: [buildServiceSchedule(item)],
     service_attachments: [
       { id: createId(), property_id: property.id, service_record_id: record.id },
     ],

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { getTableName } from 'drizzle-orm'
 import { requireFound } from '@/http/apiError'
+import { listAccessibleScopes } from '@/modules/sync/repository'
 import { insertTombstone, lockScopes } from '@/modules/sync/scopes'
 import { clampEditTime, resolveEditTime } from '@/modules/writes/editTime'
 import type { WriteContext } from '@/modules/writes/transaction'
@@ -41,14 +42,18 @@ export async function createLabel(
   return label
 }
 
-/** Locks the caller's scope and that of each property whose items carry the label. */
+/**
+ * Locks each property whose items carry the label, and each scope in which the caller could be
+ * adding it. Locking one of those only after the label would deadlock with that write.
+ */
 async function authoriseLabelWrite(
   { transaction, user }: WriteContext,
   { table, itemColumns }: LabelList,
   id: string,
 ): Promise<LabelRecord> {
   const propertyIds = itemColumns ? await listLabelledPropertyIds(transaction, itemColumns, id) : []
-  await lockScopes(transaction, [user.id, ...propertyIds])
+  const scopes = await listAccessibleScopes(transaction, user.id)
+  await lockScopes(transaction, [...scopes.map((scope) => scope.id), ...propertyIds])
   return requireFound(await lockLabel(transaction, table, user.id, id), 'label', id)
 }
 
