@@ -1,7 +1,11 @@
 import { act, renderRouter } from 'expo-router/testing-library'
+import { FlatList } from 'react-native'
 import { createSessionManager, Providers } from '@/shell/Providers'
 import { buildUser, openTestAccount, stubServer } from './testAccount'
 import { createTestPlatform } from './testPlatform'
+
+// The batching period keeps a list's timer from setting state outside `act`.
+FlatList.defaultProps = { updateCellsBatchingPeriod: 3_600_000 }
 
 /** Renders the real routes at `path`, offline. `user: null` starts signed out. */
 export async function renderApp(

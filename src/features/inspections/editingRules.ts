@@ -53,7 +53,7 @@ export function getUniqueName(name: string, usedNames: readonly string[]): strin
 export function appendPhrase(note: string, phrase: string): string {
   const text = note.trimEnd()
   if (!text) return `${phrase}.`
-  return `${text}${/\p{P}$/u.test(text) ? '' : '.'} ${phrase}.`
+  return `${text}${/[.!?,;:。！？؟]$/.test(text) ? '' : '.'} ${phrase}.`
 }
 
 export function listUnratedEntries(entries: readonly OutlineEntry[]): OutlineEntry[] {

@@ -6,10 +6,15 @@ import Gauge from 'lucide-react-native/icons/gauge'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import LogIn from 'lucide-react-native/icons/log-in'
 import LogOut from 'lucide-react-native/icons/log-out'
-import type { Status } from '@domain/inspections/descriptions'
+import {
+  getBaselineLabel,
+  getEntryStatus,
+  listEntryDetails,
+  type Status,
+} from '@domain/inspections/descriptions'
 import type { CheckKind, InspectionTemplate } from '@domain/inspections/enums'
-import type { Outline, OutlineCheck } from '@domain/inspections/outline'
-import type { Charge, TemplateRoom } from '@domain/inspections/types'
+import type { Outline, OutlineCheck, OutlineEntry } from '@domain/inspections/outline'
+import type { Baseline, Charge, TemplateRoom } from '@domain/inspections/types'
 import { LIABILITY_LABELS } from '@domain/inspections/wording'
 import { t } from '@/i18n'
 import { formatMoney } from '@/lib/money'
@@ -35,6 +40,11 @@ export function joinDetails(...details: (string | false | null | undefined)[]): 
   return details.filter(Boolean).join(' · ')
 }
 
+export function formatProgress(checkedCount: number, entryCount: number): string {
+  if (entryCount === 0) return t('inspections.overview.noEntries')
+  return t('inspections.progress', { checkedCount, entryCount })
+}
+
 export function formatSize(roomCount: number, entryCount: number): string {
   return joinDetails(
     t('inspections.roomCount', { count: roomCount }),
@@ -44,6 +54,18 @@ export function formatSize(roomCount: number, entryCount: number): string {
 
 export function formatTemplateSize(rooms: TemplateRoom[]): string {
   return formatSize(rooms.length, rooms.flatMap((room) => room.elements).length)
+}
+
+/** Such as "Move-in: Good · Clean". Null when the report is not a comparison. */
+export function formatEarlierRating(
+  { entry, before }: OutlineEntry,
+  baseline: Baseline | null,
+): string | null {
+  if (!baseline || entry.continues_id) return null
+  if (!before) return t('inspections.entry.added')
+  const statuses = [getEntryStatus(before), ...listEntryDetails(before)]
+  const value = joinDetails(...statuses.map(({ label }) => label))
+  return t('inspections.earlierValue', { label: getBaselineLabel(baseline), value })
 }
 
 export function listChargeStatuses({ liability, cost }: Charge, currency: string): Status[] {

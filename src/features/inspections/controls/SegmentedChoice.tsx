@@ -35,7 +35,7 @@ export function SegmentedChoice<Value>({
             aria-checked={isSelected}
             onPress={() => onChange(isSelected ? null : segment.value)}
             style={tw.style(
-              'min-h-11 min-w-14 grow items-center justify-center rounded-input border px-1.5',
+              'min-h-11 min-w-[21%] grow items-center justify-center rounded-input border px-1',
               isSelected
                 ? `border-${segment.tone} bg-${segment.tone}-tint`
                 : 'border-raised bg-raised',

@@ -9,7 +9,7 @@ import { formatDate } from '@/lib/dates'
 import { useSyncStatus } from '@/session'
 import { selectIsOffline } from '@/sync/engine'
 import { useTheme } from '@/theme'
-import { joinDetails, TEMPLATE_ICONS } from '../labels'
+import { formatProgress, joinDetails, TEMPLATE_ICONS } from '../labels'
 import type { InspectionListItem } from '../queries'
 
 function InspectionChip({
@@ -44,7 +44,7 @@ export const InspectionCard = memo(function InspectionCard({
   const isOffline = useSyncStatus(selectIsOffline)
   const { inspection, propertyName, checkedCount, entryCount, isUnsent } = item
   const { counts } = inspection
-  const progress = t('inspections.progress', { checkedCount, entryCount })
+  const progress = formatProgress(checkedCount, entryCount)
   return (
     <Card style={tw`gap-3`} onPress={() => router.push(`/inspections/${inspection.id}`)}>
       <View style={tw`flex-row items-center gap-3`}>
@@ -63,7 +63,8 @@ export const InspectionCard = memo(function InspectionCard({
         <Text variant="caption">
           {joinDetails(
             t('inspections.roomCount', { count: counts.room_count }),
-            t('inspections.photoCount', { count: counts.photo_count }),
+            t('inspections.entryCount', { count: counts.entry_count }),
+            counts.photo_count > 0 && t('inspections.photoCount', { count: counts.photo_count }),
             !!inspection.baseline_id &&
               t('inspections.changeCount', { count: counts.change_count }),
           )}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import Plus from 'lucide-react-native/icons/plus'
 import Users from 'lucide-react-native/icons/users'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -38,8 +39,19 @@ import { RoomRow } from './RoomRow'
 function OverviewFooter({ outline }: { outline: Outline }): ReactElement {
   const { t } = useTranslation()
   const { tw } = useTheme()
-  const { draft } = useDraftScope()
-  const nextRoom = outline.rooms.find(({ entries }) => listUnratedEntries(entries).length > 0)?.room
+  const scope = useDraftScope()
+  const { draft } = scope
+  const { rooms, meters, keys, alarms } = outline
+  if ([...rooms, ...meters, ...keys, ...alarms].length === 0) {
+    return (
+      <Button
+        icon={Plus}
+        label={t('inspections.overview.addFirstRoom')}
+        onPress={() => chooseNewRoom(scope)}
+      />
+    )
+  }
+  const nextRoom = rooms.find(({ entries }) => listUnratedEntries(entries).length > 0)?.room
   const openReview = (): void => router.push(`/inspections/${draft.id}/finalise`)
   if (!nextRoom)
     return <Button label={t('inspections.overview.reviewAndSign')} onPress={openReview} />
@@ -84,9 +96,9 @@ function DraftOverview(): ReactElement {
           />
         )
       }
-      footer={canEdit && hasRooms && <OverviewFooter outline={outline} />}
+      footer={canEdit && <OverviewFooter outline={outline} />}
     >
-      <DraftNotices />
+      <DraftNotices outline={outline} />
       <ProgressCard outline={outline} />
       {baseline && <BaselineDownloadStatus baseline={baseline} />}
       <CheckTiles outline={outline} />

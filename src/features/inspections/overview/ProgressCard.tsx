@@ -8,13 +8,14 @@ import { Card, ProgressBar, StatusChip, Text, Touchable } from '@/components/ui'
 import { formatDate } from '@/lib/dates'
 import { useTheme } from '@/theme'
 import { useDraftScope } from '../draftScope'
+import { formatProgress } from '../labels'
 
 export function ProgressCard({ outline }: { outline: Outline }): ReactElement {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const { draft, property, baseline } = useDraftScope()
   const { checkedCount, entryCount, changeCount, photoCount } = summariseReport(outline)
-  const progress = t('inspections.progress', { checkedCount, entryCount })
+  const progress = formatProgress(checkedCount, entryCount)
   const subtitle = baseline
     ? t(`inspections.overview.comparedWith.${baseline.template}`, {
         date: formatDate(baseline.date),

@@ -1,21 +1,17 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { memo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-  formatEntryName,
-  formatEntryTitle,
-  getBaselineLabel,
-} from '@domain/inspections/descriptions'
+import { formatEntryName, formatEntryTitle } from '@domain/inspections/descriptions'
 import { CONDITIONS, type Condition } from '@domain/inspections/enums'
 import type { OutlineEntry } from '@domain/inspections/outline'
-import { getEntryState } from '@domain/inspections/summary'
-import { CLEANLINESS_LABELS, STATE_LABELS } from '@domain/inspections/wording'
+import { STATE_LABELS } from '@domain/inspections/wording'
 import { Card, IconButton } from '@/components/ui'
 import { getConditionTone } from '@/features/reports'
 import { useTheme } from '@/theme'
 import { ExpandableHeader } from '../controls/ExpandableHeader'
 import { SegmentedChoice } from '../controls/SegmentedChoice'
 import { useDraftScope } from '../draftScope'
+import { formatEarlierRating } from '../labels'
 import { EarlierEvidence } from '../photos/EarlierEvidence'
 import { CameraButton } from '../photos/PhotoStrip'
 import { useRowEditor } from '../useRowEditor'
@@ -36,20 +32,6 @@ interface EntryCardProps {
   onActivate: (entryId: string) => void
 }
 
-function useEarlierRating({ entry, before }: OutlineEntry): string | null {
-  const { t } = useTranslation()
-  const { baseline } = useDraftScope()
-  if (!baseline || entry.continues_id) return null
-  if (!before) return t('inspections.entry.added')
-  const values = [
-    STATE_LABELS[getEntryState(before)],
-    before.cleanliness && CLEANLINESS_LABELS[before.cleanliness],
-    before.quantity !== null && t('inspections.entry.quantityValue', { count: before.quantity }),
-  ]
-  const value = values.filter(Boolean).join(' · ')
-  return t('inspections.earlierValue', { label: getBaselineLabel(baseline), value })
-}
-
 export const EntryCard = memo(function EntryCard({
   item,
   isActive,
@@ -60,11 +42,9 @@ export const EntryCard = memo(function EntryCard({
   const scope = useDraftScope()
   const { entry, before, beforePhotos, photos } = item
   const { selectFields } = useRowEditor('inspection_entries', entry)
-  const earlierRating = useEarlierRating(item)
   const [isExpanded, setIsExpanded] = useState(false)
   const name = formatEntryName(entry)
   const parent = { id: entry.id, name, photos }
-  const isEditing = isExpanded && scope.canEdit
 
   function expandCard(): void {
     setIsExpanded(true)
@@ -84,20 +64,21 @@ export const EntryCard = memo(function EntryCard({
     <Card isHighlighted={isActive && isExpanded} style={tw`gap-2 pt-2`}>
       <ExpandableHeader
         title={formatEntryTitle(item)}
-        subtitle={earlierRating}
+        subtitle={formatEarlierRating(item, scope.baseline)}
         isExpanded={isExpanded}
         onToggle={() => (isExpanded ? setIsExpanded(false) : expandCard())}
       >
-        {isEditing && (
+        {isExpanded ? (
           <IconButton
             icon={Ellipsis}
             label={t('inspections.actionsFor', { name })}
             onPress={() => showEntryMenu(scope, item)}
           />
+        ) : (
+          <CameraButton parent={parent} />
         )}
-        {scope.canEdit && !isExpanded && <CameraButton parent={parent} />}
       </ExpandableHeader>
-      {scope.canEdit && !entry.continues_id && (
+      {!entry.continues_id && (
         <SegmentedChoice
           label={t('inspections.entry.conditionOf', { name })}
           segments={CONDITION_SEGMENTS}
@@ -111,10 +92,10 @@ export const EntryCard = memo(function EntryCard({
         photos={beforePhotos}
         isCompact={!isExpanded}
       />
-      {isEditing ? (
+      {isExpanded ? (
         <EntryDetails item={item} parent={parent} />
       ) : (
-        <EntrySummary entry={entry} parent={parent} isCompact={!isExpanded} />
+        <EntrySummary entry={entry} parent={parent} />
       )}
     </Card>
   )

@@ -11,23 +11,20 @@ import type { PhotoParent } from '../photos/usePhotoAdder'
 interface EntrySummaryProps {
   entry: Entry
   parent: PhotoParent
-  isCompact: boolean
 }
 
-/** What an entry holds, without the controls to change it. */
-export function EntrySummary({ entry, parent, isCompact }: EntrySummaryProps): ReactElement {
+/** What an entry holds, without the controls to change it. An editor, who can expand it, sees it abridged. */
+export function EntrySummary({ entry, parent }: EntrySummaryProps): ReactElement {
   const { draft, canEdit } = useDraftScope()
-  // An editor already sees the condition on the rating buttons.
-  const hasStateChip = entry.is_missing || (!canEdit && !entry.continues_id)
   const statuses: Status[] = [
-    ...(hasStateChip ? [getEntryStatus(entry)] : []),
+    ...(canEdit && entry.is_missing ? [getEntryStatus(entry)] : []),
     ...listEntryDetails(entry),
     ...listChargeStatuses(entry, draft.currency),
   ]
   return (
     <>
-      {!!entry.note && <Text numberOfLines={isCompact ? 2 : undefined}>{entry.note}</Text>}
-      <PhotoStrip parent={parent} isCompact={isCompact} />
+      {!!entry.note && <Text numberOfLines={canEdit ? 2 : undefined}>{entry.note}</Text>}
+      <PhotoStrip parent={parent} isCompact={canEdit} />
       <ChipList statuses={statuses} />
     </>
   )

@@ -3,6 +3,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check'
 import Undo from 'lucide-react-native/icons/undo-2'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 import type { OutlineEntry } from '@domain/inspections/outline'
 import { Button, ButtonRow } from '@/components/ui'
 import { usePlatform } from '@/platform/context'
@@ -12,10 +13,14 @@ import { planRestRated, planRestUnchanged, planUndo, type RatingEdit } from '../
 import { rateEntries } from '../mutations/rows'
 import type { RoomView } from '../outlineQueries'
 
+/** On a narrower screen, an icon would push the two buttons onto two lines. */
+const MIN_ICON_SCREEN_WIDTH = 360
+
 /** Rates the room's unrated entries in one tap, and then offers to undo that. */
 function RestButton({ entries }: { entries: OutlineEntry[] }): ReactElement | null {
   const { t } = useTranslation()
   const { tw } = useTheme()
+  const hasIcon = useWindowDimensions().width >= MIN_ICON_SCREEN_WIDTH
   const { haptics } = usePlatform()
   const { account, draft } = useDraftScope()
   const [appliedEdits, setAppliedEdits] = useState<RatingEdit[]>([])
@@ -37,7 +42,14 @@ function RestButton({ entries }: { entries: OutlineEntry[] }): ReactElement | nu
   }
   if (edits.length === 0) return null
   const label = t(isComparing ? 'inspections.room.restUnchanged' : 'inspections.room.restGood')
-  return <Button {...buttonProps} icon={CheckCheck} label={label} onPress={applyEdits} />
+  return (
+    <Button
+      {...buttonProps}
+      icon={hasIcon ? CheckCheck : undefined}
+      label={label}
+      onPress={applyEdits}
+    />
+  )
 }
 
 export function RoomFooter({ view: { entries, nextRoomId } }: { view: RoomView }): ReactElement {

@@ -23,7 +23,7 @@ export const RoomOverviewCard = memo(function RoomOverviewCard({
   room,
   photos,
   earlierRoomId,
-}: RoomOverviewCardProps): ReactElement {
+}: RoomOverviewCardProps): ReactElement | null {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const { baseline, canEdit } = useDraftScope()
@@ -32,8 +32,8 @@ export const RoomOverviewCard = memo(function RoomOverviewCard({
   const parent = { id: room.id, name: room.name, photos }
   const earlierNote = baseline?.rooms.find(({ id }) => id === earlierRoomId)?.note
   const earlierPhotos = baseline?.photos.filter((photo) => photo.parent_id === earlierRoomId) ?? []
-  const hasBody =
-    isExpanded || !!(room.note ?? earlierNote) || photos.length + earlierPhotos.length > 0
+  const hasContent = !!(room.note ?? earlierNote) || photos.length + earlierPhotos.length > 0
+  if (!canEdit && !hasContent) return null
 
   return (
     <Card style={tw`gap-2 py-2`}>
@@ -45,7 +45,7 @@ export const RoomOverviewCard = memo(function RoomOverviewCard({
       >
         {canEdit && !isExpanded && <CameraButton parent={parent} />}
       </ExpandableHeader>
-      {hasBody && (
+      {(isExpanded || hasContent) && (
         <View style={tw`gap-2 pb-2`}>
           <EarlierEvidence
             name={room.name}

@@ -18,9 +18,11 @@ import { useLiveQuery } from '@/session'
 import { useTheme } from '@/theme'
 import { AddButton } from '../controls/AddButton'
 import { DraftRoute, useDraftScope } from '../draftScope'
+import { formatProgress } from '../labels'
 import { loadRoom } from '../outlineQueries'
 import { EntryCard } from './EntryCard'
 import { chooseNewEntry } from './entryActions'
+import { ReadOnlyEntryCard } from './ReadOnlyEntryCard'
 import { showRoomMenu } from './roomActions'
 import { RoomFooter } from './RoomFooter'
 import { RoomOverviewCard } from './RoomOverviewCard'
@@ -62,7 +64,7 @@ function RoomEditor({ roomId }: { roomId: string }): ReactElement {
         <ProgressBar
           fraction={checkedCount / entryCount}
           tone={checkedCount === entryCount ? 'success' : 'accent'}
-          label={t('inspections.progress', { checkedCount, entryCount })}
+          label={formatProgress(checkedCount, entryCount)}
         />
       </View>
       {/* FlashList would recycle a card, with the note that is being typed, for another entry. */}
@@ -93,13 +95,17 @@ function RoomEditor({ roomId }: { roomId: string }): ReactElement {
             />
           ) : null
         }
-        renderItem={({ item }) => (
-          <EntryCard
-            item={item}
-            isActive={item.entry.id === activeEntryId}
-            onActivate={setActiveEntryId}
-          />
-        )}
+        renderItem={({ item }) =>
+          !scope.canEdit ? (
+            <ReadOnlyEntryCard item={item} />
+          ) : (
+            <EntryCard
+              item={item}
+              isActive={item.entry.id === activeEntryId}
+              onActivate={setActiveEntryId}
+            />
+          )
+        }
       />
     </Screen>
   )

@@ -1,8 +1,7 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Schemas } from '@/api/types'
-import { chooseOption, IconButton, Row, RowGroup, showMenu } from '@/components/ui'
+import { ChipRow, ChoiceChip, chooseOption, Row, RowGroup } from '@/components/ui'
 import { t } from '@/i18n'
 import { formatDate } from '@/lib/dates'
 import { useAccount } from '@/session'
@@ -14,6 +13,49 @@ import type { StartingPoint } from './startingPoint'
 
 function describeReport({ date, counts }: Schemas['Inspection']): string {
   return joinDetails(formatDate(date), counts && formatSize(counts.room_count, counts.entry_count))
+}
+
+interface TemplateRowProps {
+  template: Schemas['ReportTemplate']
+  isChecked: boolean
+  onPress: () => void
+}
+
+function TemplateRow({ template, isChecked, onPress }: TemplateRowProps): ReactElement {
+  const { tw } = useTheme()
+  const account = useAccount()
+  const actions = [
+    createRenameAction(template.name, (name) => renameTemplate(account, template, name)),
+    createDeleteAction({
+      name: template.name,
+      label: t('inspections.templates.delete'),
+      message: t('inspections.templates.deleteMessage'),
+      onDelete: () => deleteTemplate(account, template),
+    }),
+  ]
+  return (
+    <>
+      <Row
+        role="radio"
+        title={template.name}
+        subtitle={joinDetails(
+          t('inspections.start.ownTemplate'),
+          formatTemplateSize(template.rooms),
+        )}
+        isChecked={isChecked}
+        onPress={onPress}
+      />
+      {isChecked && (
+        <View style={tw`pb-3`}>
+          <ChipRow>
+            {actions.map((action) => (
+              <ChoiceChip key={action.label} {...action} />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+    </>
+  )
 }
 
 interface SourcePickerProps {
@@ -34,9 +76,6 @@ export function SourcePicker({
   reports,
   templates,
 }: SourcePickerProps): ReactElement {
-  const { tw } = useTheme()
-  const account = useAccount()
-
   async function chooseReport(): Promise<void> {
     const id = await chooseOption({
       title: t('inspections.start.chooseReport'),
@@ -48,17 +87,6 @@ export function SourcePicker({
       })),
     })
     if (id) onChange({ kind: 'report', id })
-  }
-
-  function showTemplateMenu(template: Schemas['ReportTemplate']): Promise<void> {
-    return showMenu(template.name, [
-      createRenameAction(template.name, (name) => renameTemplate(account, template, name)),
-      createDeleteAction({
-        name: template.name,
-        message: t('inspections.templates.deleteMessage'),
-        onDelete: () => deleteTemplate(account, template),
-      }),
-    ])
   }
 
   return (
@@ -82,26 +110,12 @@ export function SourcePicker({
         onPress={() => onChange({ kind: 'standard' })}
       />
       {templates.map((template) => (
-        <View key={template.id} style={tw`-ml-2.5 flex-row items-center gap-1`}>
-          <IconButton
-            icon={Ellipsis}
-            color="secondary"
-            label={t('inspections.actionsFor', { name: template.name })}
-            onPress={() => showTemplateMenu(template)}
-          />
-          <View style={tw`flex-1`}>
-            <Row
-              role="radio"
-              title={template.name}
-              subtitle={joinDetails(
-                t('inspections.start.ownTemplate'),
-                formatTemplateSize(template.rooms),
-              )}
-              isChecked={value.kind === 'template' && value.id === template.id}
-              onPress={() => onChange({ kind: 'template', id: template.id })}
-            />
-          </View>
-        </View>
+        <TemplateRow
+          key={template.id}
+          template={template}
+          isChecked={value.kind === 'template' && value.id === template.id}
+          onPress={() => onChange({ kind: 'template', id: template.id })}
+        />
       ))}
     </RowGroup>
   )
