@@ -123,10 +123,8 @@ test('signs a 150-entry move-out with 5 changes in at most 60 taps', async ({ op
   const path = `/properties/${moveIn.property.id}/inspections`
   const findMoveOut = async () =>
     (await moveIn.owner.call('GET', path)).data.find(({ id }) => id !== moveIn.id)
-  await expect
-    .poll(findMoveOut)
-    .toMatchObject({
-      status: 'final',
-      counts: { entry_count: 150, change_count: 5, photo_count: 5 },
-    })
+  await expect.poll(findMoveOut).toMatchObject({
+    status: 'final',
+    counts: { entry_count: 150, change_count: 5, photo_count: 5 },
+  })
 })

@@ -35,7 +35,9 @@ export async function createServerDraft({
     rooms: content.rooms,
     entries: content.entries.map((entry) => ({ ...entry, ...editEntry(entry) })),
     checks: checks.map((check, position) => ({ id: randomUUID(), position, ...check })),
-    photos: await Promise.all(photos.map((bytes, position) => uploadPhoto(owner, sofa, bytes, { position }))),
+    photos: await Promise.all(
+      photos.map((bytes, position) => uploadPhoto(owner, sofa, bytes, { position })),
+    ),
   })
   const { id } = draft
   const getReport = () => owner.call('GET', draft.path)
@@ -76,5 +78,7 @@ export function getThumbnails(phone, name) {
 /** The server's version of the report on screen. It has no rows until the server has it. */
 export function fetchOpenReport(phone, user) {
   const id = new URL(phone.page.url()).pathname.split('/')[2]
-  return user.call('GET', `/inspections/${id}`).catch(() => ({ rooms: [], entries: [], photos: [] }))
+  return user
+    .call('GET', `/inspections/${id}`)
+    .catch(() => ({ rooms: [], entries: [], photos: [] }))
 }

@@ -29,7 +29,12 @@ export function buildDraft({ property = buildProperty(), rooms = ROOMS, ...field
     ...fields,
   }
   const content = buildTemplateContent(rooms, createId)
-  const toRecord = (row) => ({ ...row, property_id: property.id, inspection_id: draft.id, updated_at: CREATED_AT })
+  const toRecord = (row) => ({
+    ...row,
+    property_id: property.id,
+    inspection_id: draft.id,
+    updated_at: CREATED_AT,
+  })
   const records = {
     properties: [property],
     inspections: [draft],
@@ -54,5 +59,12 @@ export function buildDraft({ property = buildProperty(), rooms = ROOMS, ...field
     records.inspection_photos.push(...photos.map(toRecord))
     return photos
   }
-  return { draft, property, rooms: records.inspection_rooms, entries: records.inspection_entries, records, addPhotos }
+  return {
+    draft,
+    property,
+    rooms: records.inspection_rooms,
+    entries: records.inspection_entries,
+    records,
+    addPhotos,
+  }
 }

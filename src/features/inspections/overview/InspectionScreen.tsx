@@ -20,21 +20,19 @@ import {
 import { FinalReportScreen } from '@/features/reports'
 import { useSyncRefreshControl } from '@/features/sync-status'
 import { formatDate } from '@/lib/dates'
-import { useLiveQuery } from '@/session'
 import { useTheme } from '@/theme'
 import { AddButton } from '../controls/AddButton'
 import { DraftRoute, useDraftScope } from '../draftScope'
 import { listUnratedEntries } from '../editingRules'
 import { joinDetails } from '../labels'
-import { loadOutline } from '../outlineQueries'
 import { BaselineDownloadStatus } from '../photos/BaselineDownloadStatus'
-import { getLastEditTime } from '../queries'
 import { chooseNewRoom } from '../rooms/roomActions'
 import { CheckTiles } from './CheckTiles'
 import { showDraftMenu } from './draftMenu'
 import { DraftNotices } from './DraftNotices'
 import { ProgressCard } from './ProgressCard'
 import { RoomRow } from './RoomRow'
+import { useOverview } from './useOverview'
 
 function OverviewFooter({ outline }: { outline: Outline }): ReactElement {
   const { t } = useTranslation()
@@ -76,11 +74,11 @@ function DraftOverview(): ReactElement {
   const { t } = useTranslation()
   const scope = useDraftScope()
   const { draft, baseline, canEdit } = scope
-  const outline = useLiveQuery(loadOutline, draft.id, baseline)
-  const lastEditTime = useLiveQuery(getLastEditTime, draft.id)
+  const overview = useOverview()
   const refreshControl = useSyncRefreshControl()
-  if (!outline) return <RecordFallbackScreen record={outline} />
+  if (!overview) return <RecordFallbackScreen record={overview} />
 
+  const { outline, lastEditTime } = overview
   const hasRooms = outline.rooms.length > 0
   const attendeeCount = draft.attendees.length
   return (
