@@ -18,7 +18,7 @@ const GROUP_STYLES: Record<AlertGroup, { icon: LucideIcon; tone: Tone }> = {
   service_due: { icon: CalendarClock, tone: 'warning' },
   warranty_7_days: { icon: ShieldAlert, tone: 'danger' },
   warranty_30_days: { icon: ShieldAlert, tone: 'warning' },
-  warranty_90_days: { icon: ShieldCheck, tone: 'accent' },
+  warranty_90_days: { icon: ShieldCheck, tone: 'warning' },
   warranty_expired: { icon: ShieldX, tone: 'secondary' },
 }
 

@@ -16,7 +16,7 @@ export function AttentionCard({ summary }: { summary: PortfolioSummary }): React
         value={expiringCount.toLocaleString()}
         label={t('properties.attention.expiring')}
         color={expiringCount ? 'warning' : 'secondary'}
-        onPress={() => router.navigate('/alerts')}
+        onPress={() => router.navigate('/alerts?filter=expiring')}
       />
       <Stat
         value={overdueCount.toLocaleString()}
