@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil'
-import Trash from 'lucide-react-native/icons/trash-2'
+import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { confirmAction, goBack, IconButton } from '@/components/ui'
@@ -22,8 +22,8 @@ export function EditActions({ subject, onEdit, onDelete }: EditActionsProps): Re
       isDestructive: true,
     })
     if (!isConfirmed) return
-    await onDelete()
     goBack()
+    await onDelete()
   }
 
   return (

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import CalendarSync from 'lucide-react-native/icons/calendar-sync'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, Card, RowGroup, SectionHeader, Text } from '@/components/ui'
+import { Button, Card, Row, RowGroup, SectionHeader, Text } from '@/components/ui'
 import { formatTotals } from '@/lib/money'
 import { useToday } from '@/lib/useToday'
 import { useLiveQuery } from '@/session'
@@ -67,13 +67,14 @@ export function ItemServiceSection({ item }: { item: Item }): ReactElement | nul
       )}
       {repairs.length > 0 && <RepairCostCard item={item} repairs={repairs} />}
       {canEditRecords(property) && (
-        <Button
-          variant="plain"
-          isCompact
-          icon={CalendarSync}
-          label={t('services.addSchedule')}
-          onPress={() => router.push(`/services/schedules/new?itemId=${item.id}`)}
-        />
+        <RowGroup>
+          <Row
+            icon={CalendarSync}
+            title={t('services.addSchedule')}
+            subtitle={t('services.item.scheduleHint')}
+            onPress={() => router.push(`/services/schedules/new?itemId=${item.id}`)}
+          />
+        </RowGroup>
       )}
     </>
   )

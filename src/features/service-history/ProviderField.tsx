@@ -2,13 +2,13 @@ import type { ReactElement } from 'react'
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { foldText } from '@domain/text'
-import { ChipRow, ChoiceChip, TextField } from '@/components/ui'
+import { MAX_TEXT_LENGTH } from '@domain/limits'
+import { ChipRow, ChoiceChip, chooseOption, PickerField } from '@/components/ui'
 import { useLiveQuery } from '@/session'
 import { useTheme } from '@/theme'
 import { listProviders } from './queries'
 
-const MAX_SUGGESTION_COUNT = 6
+const MAX_SUGGESTION_COUNT = 4
 
 interface ProviderFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>
@@ -23,36 +23,41 @@ export function ProviderField<Values extends FieldValues, Output>({
   label,
   itemId,
 }: ProviderFieldProps<Values, Output>): ReactElement {
-  const {
-    field: { value, onChange },
-    fieldState,
-  } = useController({ control, name })
   const { t } = useTranslation()
   const { tw } = useTheme()
-  const query = foldText(value).trim()
-  const suggestions = (useLiveQuery(listProviders, itemId) ?? [])
-    .filter((provider) => provider.key.includes(query) && provider.name !== value)
-    .slice(0, MAX_SUGGESTION_COUNT)
+  const { value, onChange } = useController({ control, name }).field
+  const options = (useLiveQuery(listProviders, itemId) ?? []).map((provider) => ({
+    value: provider.name,
+    label: provider.name,
+  }))
+
+  async function chooseProvider(): Promise<void> {
+    const create = { maxLength: MAX_TEXT_LENGTH, toValue: (text: string) => text }
+    const provider = await chooseOption<string>({
+      title: label,
+      options,
+      selectedValue: value,
+      create,
+    })
+    if (provider) onChange(provider)
+  }
 
   return (
     <View style={tw`gap-1`}>
-      <TextField
+      <PickerField
         label={label}
         placeholder={t('services.form.providerPlaceholder')}
-        value={value}
-        onChangeText={onChange}
-        error={fieldState.error?.message}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
+        valueLabel={value}
+        onPress={chooseProvider}
+        onClear={() => onChange('')}
       />
-      {suggestions.length > 0 && (
+      {!value && options.length > 0 && (
         <ChipRow isScrollable>
-          {suggestions.map((provider) => (
+          {options.slice(0, MAX_SUGGESTION_COUNT).map((option) => (
             <ChoiceChip
-              key={provider.key}
-              label={provider.name}
-              onPress={() => onChange(provider.name)}
+              key={option.value}
+              label={option.label}
+              onPress={() => onChange(option.value)}
             />
           ))}
         </ChipRow>

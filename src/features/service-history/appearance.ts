@@ -13,8 +13,8 @@ export const SERVICE_TYPE_ICONS: Record<ServiceType, LucideIcon> = {
 }
 
 export const SERVICE_TYPE_COLORS: Record<ServiceType, ColorName> = {
-  repair: 'accent',
-  service: 'accent-outline',
+  repair: 'warning',
+  service: 'accent',
   install: 'secondary',
 }
 

@@ -11,6 +11,20 @@ function buildBlocks({ item = buildItem(property), ...fields }) {
   return buildItemSheet({ ...defaults, item, ...fields }).blocks
 }
 
+test.each(['ecoTEC 832', 'SN-4471', '£2,150.00', 'In warranty until', 'Diverter valve'])(
+  'prints %s',
+  (expectedText) => {
+    const item = buildItem(property, {
+      model_number: 'ecoTEC 832',
+      serial: 'SN-4471',
+      price: '2150.00',
+      warranty_end: '2027-02-03',
+    })
+    const records = [buildServiceRecord(item, { title: 'Diverter valve' })]
+    expect(buildBlocks({ item, records }).join('')).toContain(expectedText)
+  },
+)
+
 test("keeps users' markup as text", () => {
   const text = '<img src=x>'
   const item = buildItem(property, { name: text, serial: text })

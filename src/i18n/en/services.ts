@@ -85,6 +85,7 @@ export const services = {
     nextService: 'Next service',
     total: '{{amount}} in total',
     empty: 'No repairs or services yet.',
+    scheduleHint: 'A yearly check or a filter change',
     seeAll: 'See all {{count, number}} records',
     seeTimeline: 'See spend by month',
     repairCost: 'Lifetime repair cost',
