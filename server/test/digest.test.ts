@@ -24,8 +24,8 @@ test("combines a day's alerts in one mail", async () => {
   const { owner, postSchedule } = await createExpiringItem()
   await postSchedule()
   const [{ text }] = await runDigest(owner)
-  expect(text).toContain('within 30 days\n• Combi boiler, Alder House: 15 July 2026')
-  expect(text).toContain('due soon\n• Gas check for Combi boiler, Alder House: 20 June 2026')
+  expect(text).toContain('within 30 days\n• Combi boiler (Alder House, 15 July 2026)')
+  expect(text).toContain('due soon\n• Gas check for Combi boiler (Alder House, 20 June 2026)')
 })
 
 test('mails once for each threshold', async () => {

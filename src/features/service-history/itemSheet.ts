@@ -113,17 +113,12 @@ function renderUnavailableNote({ title }: Schemas['Document']): SafeHtml {
   return html`<p class="secondary">${t('services.sheet.unavailable', { title })}</p>`
 }
 
-function renderProofList({ proofs, unavailableIds }: ItemSheet): SafeHtml[] {
-  const lines = proofs.map((proof) =>
-    unavailableIds.includes(proof.id)
-      ? renderUnavailableNote(proof)
-      : html`<p>${t('services.sheet.attached', { title: proof.title })}</p>`,
-  )
-  const emptyNote = html`<p class="secondary">${t('services.sheet.noProof')}</p>`
-  return prependHeading(
-    html`<h2>${t('services.sheet.proof')}</h2>`,
-    lines.length > 0 ? lines : [emptyNote],
-  )
+function renderMissingProofs({ proofs, unavailableIds }: ItemSheet): SafeHtml[] {
+  const notes =
+    proofs.length === 0
+      ? [html`<p class="secondary">${t('services.sheet.noProof')}</p>`]
+      : proofs.filter(({ id }) => unavailableIds.includes(id)).map(renderUnavailableNote)
+  return prependHeading(html`<h2>${t('services.sheet.proof')}</h2>`, notes)
 }
 
 function renderProof(proof: Schemas['Document']): PdfBlock {
@@ -142,7 +137,7 @@ export function buildItemSheet(sheet: ItemSheet): PdfDocument {
     blocks: [
       renderSummary(sheet),
       renderHistory(sheet),
-      ...renderProofList(sheet),
+      ...renderMissingProofs(sheet),
       ...proofs.filter(({ id }) => !unavailableIds.includes(id)).map(renderProof),
     ],
   }

@@ -148,7 +148,6 @@ export const services = {
     work: 'Work',
     proof: 'Receipt and warranty documents',
     noProof: 'No receipt is attached to this item.',
-    attached: '{{title}} is attached.',
     unavailable: '{{title}} could not be included. Ask the sender for it.',
     prepared: 'Prepared on {{date}}',
     unavailableTitle: 'Continue without some documents?',

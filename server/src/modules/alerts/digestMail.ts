@@ -1,8 +1,8 @@
 import { ALERT_GROUPS, type AlertGroup } from '@domain/alerts'
-import type { MailContent } from '@/mail/template'
+import type { MailContent, MailList } from '@/mail/template'
 import type { Alert } from './schemas'
 
-const MAX_LINES_PER_GROUP = 15
+const MAX_ROWS_PER_GROUP = 15
 
 const GROUP_HEADINGS: Record<AlertGroup, string> = {
   service_overdue: 'Services overdue',
@@ -24,19 +24,19 @@ function describeAlert({ kind, title, item_name, days_remaining }: Alert): strin
     : `${item_name}: warranty ${isPast ? 'ended' : 'ends'} ${relativeDay}`
 }
 
-function formatLine({ title, item_name, property_name, due_date }: Alert): string {
-  const subject = title ? `${title} for ${item_name}` : item_name
-  return `• ${subject}, ${property_name}: ${dateFormat.format(new Date(due_date))}`
+function toRow({ title, item_name, property_name, due_date }: Alert): MailList['rows'][number] {
+  return {
+    title: title ? `${title} for ${item_name}` : item_name,
+    detail: `${property_name}, ${dateFormat.format(new Date(due_date))}`,
+  }
 }
 
-function formatGroup(group: AlertGroup, alerts: Alert[]): string[] {
-  const lines = alerts.filter((alert) => alert.group === group).map(formatLine)
-  if (lines.length === 0) return []
-  const omittedCount = lines.length - MAX_LINES_PER_GROUP
-  const omissionNote = omittedCount > 0 ? [`and ${omittedCount} more`] : []
-  return [
-    [GROUP_HEADINGS[group], ...lines.slice(0, MAX_LINES_PER_GROUP), ...omissionNote].join('\n'),
-  ]
+function composeList(group: AlertGroup, alerts: Alert[]): MailList {
+  const groupAlerts = alerts.filter((alert) => alert.group === group)
+  const rows = groupAlerts.slice(0, MAX_ROWS_PER_GROUP).map(toRow)
+  const omittedCount = groupAlerts.length - rows.length
+  if (omittedCount > 0) rows.push({ title: `and ${omittedCount} more`, detail: 'listed in Lintel' })
+  return { heading: GROUP_HEADINGS[group], rows }
 }
 
 export function composeDigest(alerts: Alert[]): MailContent & { subject: string } {
@@ -45,7 +45,10 @@ export function composeDigest(alerts: Alert[]): MailContent & { subject: string 
   return {
     subject,
     heading: subject,
-    paragraphs: ALERT_GROUPS.flatMap((group) => formatGroup(group, alerts)),
+    paragraphs: [],
+    lists: ALERT_GROUPS.map((group) => composeList(group, alerts)).filter(
+      ({ rows }) => rows.length > 0,
+    ),
     footnote: 'Lintel writes only when something changes. You can mute a property in Alerts.',
   }
 }
