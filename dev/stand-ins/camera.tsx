@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router'
 import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react'
 import type { Camera, ViewfinderProps } from '@/platform/types'
 import { drawReceipt } from '../drawings/receipt'
@@ -13,26 +14,24 @@ const RECEIPT = {
   price: '329.99',
 }
 
-function drawScene(): string {
-  return location.pathname === '/scan' ? drawReceipt(RECEIPT) : drawRoom(captureCount)
-}
-
-function getNextImage(): string {
+function getNextImage(pathname: string): string {
+  const scene = pathname === '/scan' ? drawReceipt(RECEIPT) : drawRoom(captureCount)
   const { cameraImages } = device
   return (
     cameraImages[captureCount % cameraImages.length] ??
-    `data:image/svg+xml,${encodeURIComponent(drawScene())}`
+    `data:image/svg+xml,${encodeURIComponent(scene)}`
   )
 }
 
 function Viewfinder({ ref, isTorchOn, onReady, onBarcode }: ViewfinderProps): ReactElement {
-  const [image, setImage] = useState(getNextImage)
+  const pathname = usePathname()
+  const [image, setImage] = useState(() => getNextImage(pathname))
   useEffect(() => onBarcode && subscribeToDevice('barcode', onBarcode), [onBarcode])
   useImperativeHandle(ref, () => ({
     async takePhoto() {
-      const uri = getNextImage()
+      const uri = getNextImage(pathname)
       captureCount++
-      setImage(getNextImage())
+      setImage(getNextImage(pathname))
       return uri
     },
   }))

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { readdirSync, readFileSync } from 'node:fs'
+import { json } from 'node:stream/consumers'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import packageJson from '../../package.json'
 import { PASSWORD } from '../support/clients'
+import { drawScannedPdf } from '../support/receipts'
 import { createDeployment, POLL_OPTIONS } from './deployment'
 
 let deployment, server
@@ -95,6 +97,20 @@ test('makes a phone pull everything again after reset-epoch', async () => {
   const { cursors, epoch, changes } = await pull({ cursors: {} })
   await deployment.runScript('reset-epoch')
   expect((await pull({ cursors, epoch })).changes).toEqual(changes)
+})
+
+test('extracts a receipt with its bundled worker', async () => {
+  const { token } = (await server.post('/auth/signup', createSignUpRequest())).body
+  const headers = { authorization: `Bearer ${token}` }
+  const form = new FormData()
+  form.append('file', new Blob([drawScannedPdf()]), 'receipt.pdf')
+  const multipart = new Response(form)
+  const upload = server.openRequest('POST', '/files', { ...headers, 'content-type': multipart.headers.get('content-type') })
+  const [response] = await once(upload.end(Buffer.from(await multipart.arrayBuffer())), 'response')
+  const scan = await server.post('/scans', { storage_key: (await json(response)).storage_key }, headers)
+
+  const { body } = await server.post(`/scans/${scan.body.id}/extract`, {}, headers)
+  expect(body).toMatchObject({ fields: { total: '342.49' } })
 })
 
 test('imports only production dependencies', () => {

@@ -15,7 +15,7 @@ import { useTheme } from '@/theme'
 import { useReceiptSources } from './useReceiptSources'
 
 /** Leaves room for the first scans below the camera. */
-const WINDOW_HEIGHT_SHARE = 0.5
+const WINDOW_HEIGHT_SHARE = 0.56
 const CORNER_CLASSES = [
   'left-0 top-0 rounded-tl-card border-l-4 border-t-4',
   'right-0 top-0 rounded-tr-card border-r-4 border-t-4',
@@ -28,9 +28,9 @@ function FramingGuide(): ReactElement {
   const { tw } = useTheme()
   return (
     <View style={tw`flex-1 items-center gap-2 px-4 pb-2 pt-4`}>
-      <View style={tw`w-3/5 flex-1`}>
+      <View style={tw`w-2/3 flex-1`}>
         {CORNER_CLASSES.map((classes) => (
-          <View key={classes} style={tw`absolute h-8 w-8 border-white ${classes}`} />
+          <View key={classes} style={tw`absolute h-8 w-8 border-accent ${classes}`} />
         ))}
       </View>
       <Text

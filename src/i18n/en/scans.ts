@@ -74,7 +74,7 @@ export const scans = {
     chooseProperty: 'Choose a property',
     chooseLine: 'Tick at least one line',
     uncertain: 'This was hard to read. Check the receipt.',
-    uncertainCurrency: 'A guess',
+    uncertainCurrency: 'Check this',
     notFound: 'Not found on the receipt.',
     ambiguousDate: 'This could also be {{date}}. Check the receipt.',
     futureDate: 'This date is in the future. Check the receipt.',

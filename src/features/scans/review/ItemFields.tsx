@@ -60,20 +60,30 @@ export function PriceField({
   )
 }
 
+const LABEL_FIELDS = [
+  { name: 'category_name', table: 'categories' },
+  { name: 'brand_name', table: 'brands' },
+] as const
+
 /** Open from the start if the receipt gave a brand or a serial number. */
 export function ItemDetailFields({ index, warning }: ItemFieldProps): ReactElement {
   const { t } = useTranslation()
+  const { tw } = useTheme()
   const { control } = useFormContext<ReviewInput>()
   const item = useWatch({ control, name: `items.${index}` })
   return (
     <MoreDetails isExpanded={!!(item?.brand_name || item?.serial)}>
-      <Controller
-        control={control}
-        name={`items.${index}.brand_name`}
-        render={({ field: { value, onChange } }) => (
-          <LabelField table="brands" value={value} onChange={onChange} />
-        )}
-      />
+      <View style={tw`flex-row flex-wrap gap-3`}>
+        {LABEL_FIELDS.map(({ name, table }) => (
+          <View key={name} style={tw`grow basis-36`}>
+            <Controller
+              control={control}
+              name={`items.${index}.${name}`}
+              render={({ field: { value, onChange } }) => <LabelField table={table} value={value} onChange={onChange} />}
+            />
+          </View>
+        ))}
+      </View>
       <FormTextField
         control={control}
         name={`items.${index}.serial`}
@@ -82,13 +92,6 @@ export function ItemDetailFields({ index, warning }: ItemFieldProps): ReactEleme
         autoCapitalize="characters"
         autoCorrect={false}
         warning={warning}
-      />
-      <Controller
-        control={control}
-        name={`items.${index}.category_name`}
-        render={({ field: { value, onChange } }) => (
-          <LabelField table="categories" value={value} onChange={onChange} />
-        )}
       />
     </MoreDetails>
   )
