@@ -145,18 +145,35 @@ test('lets the user enter an unreadable receipt by hand, with no sync problem', 
 
 test('deletes a scan that is being read', async ({ openPhone }) => {
   const { user, phone } = await openScanTab(openPhone)
-  await phone.page.route('**/extract', (route) =>
-    route.fulfill({ status: 503, json: { code: 'unavailable' } }),
-  )
+  let releaseExtraction
+  const release = new Promise((resolve) => (releaseExtraction = resolve))
+  await phone.page.route('**/extract', (route) => release.then(() => route.continue()))
   await pickPhoto(phone, RECEIPT)
   await phone.expectText('Reading your receipt')
   await phone.checkScreen('scan-reading')
   await phone.tap('Delete scan')
   await phone.tap('Delete')
   await phone.expectText('No receipts yet')
-  await phone.page.unroute('**/extract')
-  await phone.synchronise()
-  await expect
-    .poll(async () => (await user.call('GET', '/scans')).data, EXTRACTION_TIMEOUT)
-    .toEqual([])
+  const deletion = phone.page.waitForResponse(
+    (response) => response.request().method() === 'DELETE',
+    EXTRACTION_TIMEOUT,
+  )
+  releaseExtraction()
+  await deletion
+  expect((await user.call('GET', '/scans')).data).toEqual([])
+})
+
+test('reads a PDF without the camera permission, and shows it full screen', async ({
+  openPhone,
+}) => {
+  const { phone } = await openScanTab(openPhone)
+  await phone.setDeviceState({ cameraPermission: 'denied' })
+  await phone.open('/scan')
+  await phone.expectText('Open Settings')
+  await phone.checkScreen('scan-permission-denied')
+  await pickPdf(phone, RECEIPT)
+  await waitForText(phone, 'Check receipt')
+  await phone.tap('View receipt')
+  await expect(phone.page.getByRole('dialog', { name: 'PDF invoice' })).toBeVisible()
+  await phone.checkScreen('scan-pdf')
 })

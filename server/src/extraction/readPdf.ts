@@ -41,7 +41,7 @@ async function readTextLayer(page: PDFPageProxy): Promise<TextBox[]> {
     return {
       text: item.str
         .normalize('NFKC')
-        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
         .trim(),
       confidence: 1,
       centreX: left + item.width / 2,

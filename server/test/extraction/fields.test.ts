@@ -157,6 +157,11 @@ describe('line items', () => {
     ])
   })
 
+  it('truncates a long description between characters', () => {
+    const [{ description }] = parse([`${'a'.repeat(79)}🔌|10.00`, TOTAL]).fields.line_items
+    expect(description).toBe('a'.repeat(79))
+  })
+
   it('keeps a product whose name contains a payment word', () => {
     expect(parse(['Memory card reader|10.00', TOTAL]).fields.line_items).toHaveLength(1)
   })

@@ -105,9 +105,16 @@ test('extracts a receipt with its bundled worker', async () => {
   const form = new FormData()
   form.append('file', new Blob([drawScannedPdf()]), 'receipt.pdf')
   const multipart = new Response(form)
-  const upload = server.openRequest('POST', '/files', { ...headers, 'content-type': multipart.headers.get('content-type') })
+  const upload = server.openRequest('POST', '/files', {
+    ...headers,
+    'content-type': multipart.headers.get('content-type'),
+  })
   const [response] = await once(upload.end(Buffer.from(await multipart.arrayBuffer())), 'response')
-  const scan = await server.post('/scans', { storage_key: (await json(response)).storage_key }, headers)
+  const scan = await server.post(
+    '/scans',
+    { storage_key: (await json(response)).storage_key },
+    headers,
+  )
 
   const { body } = await server.post(`/scans/${scan.body.id}/extract`, {}, headers)
   expect(body).toMatchObject({ fields: { total: '342.49' } })

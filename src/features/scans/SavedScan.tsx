@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
+import FolderCheck from 'lucide-react-native/icons/folder-check'
 import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -52,8 +52,8 @@ export function SavedScan({ scan }: { scan: Scan }): ReactElement {
 
   return (
     <ScrollScreen footer={<Button label={t('common.done')} onPress={goBack} />}>
-      <View style={tw`items-center gap-2 pb-2`}>
-        <Illustration icon={CircleCheck} />
+      <View style={tw`items-center gap-2 pb-2 pt-6`}>
+        <Illustration icon={FolderCheck} />
         <Text variant="title" role="heading" style={tw`text-center`}>
           {t('scans.saved.title', { property: receipt.property.name })}
         </Text>

@@ -17,7 +17,7 @@ function repairDigits(text: string): string {
     .replace(/(?<=^|[^\d.,\s]\s*)(\d{1,3}) (\d{3},\d\d)(?= ?(?:€|EUR))/g, '$1$2')
 }
 
-function toCents(text: string): number[] {
+function parseHundredths(text: string): number[] {
   const parsed = parseAmount(text, '.')
   return parsed.isValid ? [toHundredths(parsed.amount)] : []
 }
@@ -25,7 +25,7 @@ function toCents(text: string): number[] {
 /** Returns the unsigned amounts in `text`, in hundredths, from left to right. */
 export function findAmounts(text: string): number[] {
   return [...repairDigits(text).matchAll(AMOUNT)].flatMap(([, integer = '', fraction]) =>
-    toCents(`${integer.replace(/\D/g, '')}.${fraction}`),
+    parseHundredths(`${integer.replace(/\D/g, '')}.${fraction}`),
   )
 }
 

@@ -10,6 +10,8 @@ import { findDateMentions } from './dateMentions'
 import type { Field } from './field'
 import { isAddress } from './sellerNames'
 
+/** Truncating can split a character, and PostgreSQL's JSON refuses the remaining half. */
+const UNPAIRED_SURROGATE = /\p{Cs}/gu
 const MAX_WRAPPED_ROW_COUNT = 2
 const LEADING_QUANTITY = /^\s*\d{1,2}(\s?[x×]\s|\s|\.\.)/i
 const NEGATIVE_AMOUNT = /-\s?[^\w\s]?\d+[.,] ?\d\d\D*$|\d[.,]\d\d-/
@@ -31,6 +33,7 @@ function cleanDescription(text: string): string {
     .replace(/\s+/g, ' ')
     .trim()
     .slice(0, MAX_NAME_LENGTH)
+    .replace(UNPAIRED_SURROGATE, '')
 }
 
 function isDescription(text: string): boolean {

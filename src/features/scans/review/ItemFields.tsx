@@ -79,7 +79,9 @@ export function ItemDetailFields({ index, warning }: ItemFieldProps): ReactEleme
             <Controller
               control={control}
               name={`items.${index}.${name}`}
-              render={({ field: { value, onChange } }) => <LabelField table={table} value={value} onChange={onChange} />}
+              render={({ field: { value, onChange } }) => (
+                <LabelField table={table} value={value} onChange={onChange} />
+              )}
             />
           </View>
         ))}

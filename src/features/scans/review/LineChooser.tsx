@@ -16,7 +16,7 @@ interface LineChooserProps {
   onToggle: (lineIndex: number) => void
 }
 
-/** Lists the lines dearest first, so that the ones worth keeping show on a long receipt. */
+/** Lists the lines by descending price, so that the ones worth keeping show on a long receipt. */
 export function LineChooser({
   fields,
   currency,
