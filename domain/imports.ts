@@ -65,6 +65,12 @@ export const ROW_ERROR_CODES = [
 ] as const
 export type RowErrorCode = (typeof ROW_ERROR_CODES)[number]
 
+/** Whether `keep_invalid_values` can save the row, by moving the cell's text into the notes. */
+export function isValueError(error: { code: RowErrorCode; field: ImportField | null }): boolean {
+  const { code, field } = error
+  return !!field && field !== 'notes' && code !== 'missing_name' && !isAmbiguityError(error)
+}
+
 /** These errors end when the caller passes `date_order` or `decimal_separator`. */
 export function isAmbiguityError({ code }: { code: RowErrorCode }): boolean {
   return code === 'ambiguous_date' || code === 'ambiguous_amount'

@@ -19,6 +19,12 @@ interface ApiClientOptions {
   getDeviceTime?: () => number
 }
 
+interface TransferControls {
+  headers?: Record<string, string>
+  signal?: AbortSignal
+  onProgress?: (byteCount: number) => void
+}
+
 export class ApiClient {
   readonly http: AxiosInstance
   private readonly getDeviceTime: () => number
@@ -67,24 +73,23 @@ export class ApiClient {
     path: string,
     uri: string,
     fields: Record<string, string> = {},
+    controls?: TransferControls,
   ): Promise<Result> {
     const token = this.options.getToken()
-    const { status, headers, body } = await this.transfer(path, (options) =>
-      this.options.fileSystem.upload(uri, fields, options),
+    const { status, headers, body } = await this.transfer(
+      path,
+      (options) => this.options.fileSystem.upload(uri, fields, options),
+      controls,
     )
     return this.parseResponse(token, status, headers, body)
   }
 
   /** Resolves to a temporary URI. */
-  download(
-    path: string,
-    fileName: string,
-    onProgress?: (byteCount: number) => void,
-  ): Promise<string> {
+  download(path: string, fileName: string, controls?: TransferControls): Promise<string> {
     return this.transfer(
       path,
       (options) => this.options.fileSystem.download(fileName, options),
-      onProgress,
+      controls,
     )
   }
 
@@ -92,9 +97,10 @@ export class ApiClient {
   private async transfer<Result>(
     path: string,
     execute: (options: TransferOptions) => Promise<Result>,
-    onProgress?: (byteCount: number) => void,
+    { headers, signal, onProgress }: TransferControls = {},
   ): Promise<Result> {
     const controller = new AbortController()
+    signal?.addEventListener('abort', () => controller.abort())
     const startTimer = (): ReturnType<typeof setTimeout> =>
       setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)
     let timer = startTimer()
@@ -102,7 +108,7 @@ export class ApiClient {
     try {
       return await execute({
         url: this.options.baseUrl + path,
-        headers: createHeaders(this.options.getToken()),
+        headers: { ...createHeaders(this.options.getToken()), ...headers },
         signal: controller.signal,
         onProgress(byteCount) {
           if (isFinished) return

@@ -47,6 +47,7 @@ test.each([
   ['a title above the header', `Contents, Alder House\nUpdated in May\n\n${formatRows(';')}`],
   ["Excel's separator line", `sep=;\n${formatRows(';')}`],
   ['spaces around cells', formatRows(' , ').replace('Sofa, blue', '"Sofa, blue"')],
+  ['a rule under the header', CLEAN.replace('\n', '\n---,---\n')],
   ['a repeated header', CLEAN.replace('shelves\n', `shelves\n${ROWS[0].join()}\n`)],
 ])('reads the same items from a file with %s', async (_, content) => {
   expect(await parseCsv(content)).toMatchObject({ items: EXPECTED_ITEMS, validation_errors: [] })
@@ -171,6 +172,26 @@ describe('row errors', () => {
 
   test('keep a total from becoming an item', async () => {
     expect(listErrorCodes(await parseCsv('Item,Price\nLamp,20\nTotal,20'))).toEqual(['total_row'])
+  })
+})
+
+describe('keep_invalid_values', () => {
+  const options = { keep_invalid_values: true }
+
+  test('moves an invalid value into the notes', async () => {
+    const { items } = await parseCsv('Item,Bought,Notes\nLamp,last spring,Brass', options)
+    expect(items).toMatchObject([{ purchase_date: null, notes: 'Brass\nBought: last spring' }])
+  })
+
+  test('cuts a long name and keeps all of it in the notes', async () => {
+    const { items } = await parseCsv(`Item\n${'n'.repeat(81)}`, options)
+    expect(items).toMatchObject([{ name: `${'n'.repeat(79)}…`, notes: `Item: ${'n'.repeat(81)}` }])
+  })
+
+  test('still asks about an ambiguous date', async () => {
+    expect(listErrorCodes(await parseCsv('Item,Bought\nLamp,03/04/2024', options))).toEqual([
+      'ambiguous_date',
+    ])
   })
 })
 

@@ -82,6 +82,8 @@ describe('prices', () => {
   test.each([
     ['19,99', '19.99', 'GBP'],
     ['1 299', '1299.00', 'GBP'],
+    ['1.2495E+03', '1249.50', 'GBP'],
+    ['１２４９．５０', '1249.50', 'GBP'],
     ['4.5000', '4.50', 'GBP'],
     ['$1,234.56', '1234.56', 'USD'],
     ['1.234,56 €', '1234.56', 'EUR'],
@@ -96,6 +98,8 @@ describe('prices', () => {
   test.each([
     ['-5', 'not_a_number'],
     ['(5.00)', 'not_a_number'],
+    ['#DIV/0!', 'not_a_number'],
+    ['about 20', 'not_a_number'],
     ['10-20', 'not_a_number'],
     ['5k', 'unknown_currency'],
     ['300 kr', 'unknown_currency'],

@@ -6,4 +6,4 @@ export { buildAttachmentWrites, toAttachment, type Attachment } from './mutation
 export { listItemDocuments } from './queries'
 export { useAddDocuments } from './useAddDocuments'
 export { useAttachmentMenu } from './useAttachmentMenu'
-export { DOCUMENT_KIND_ICONS } from './presentation'
+export { DOCUMENT_KIND_ICONS, formatFileSize } from './presentation'

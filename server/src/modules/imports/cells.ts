@@ -8,6 +8,13 @@ const PLACEHOLDER = /^([-–—?]*|#?n\/?a|none|null|unknown|tbc|tbd|0001-01-01.
 const LIFETIME = /^life\s?(time|long)?$/i
 const DURATION = /^(\d{1,4}(?:[.,]\d{1,2})?)\s*(?:(y|yrs?|years?)|(m|mos?|mths?|months?))?\.?$/i
 
+/** Ends a text of more than `maxLength` code points with an ellipsis. */
+export function cutToLength(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text
+  const characters = Array.from(text.slice(0, 2 * maxLength + 1))
+  return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : text
+}
+
 export function isPlaceholder(text: string): boolean {
   return PLACEHOLDER.test(text)
 }
@@ -21,7 +28,7 @@ export function parseWarrantyMonths(
   text: string,
   defaultUnit: 'months' | 'years',
 ): CellResult<number> {
-  const [, count, yearUnit, monthUnit] = DURATION.exec(text) ?? []
+  const [, count, yearUnit, monthUnit] = DURATION.exec(text.normalize('NFKC')) ?? []
   const isInYears = Boolean(yearUnit) || (!monthUnit && defaultUnit === 'years')
   const monthCount = Number(count?.replace(',', '.')) * (isInYears ? 12 : 1)
   return Number.isInteger(monthCount) && monthCount <= MAX_WARRANTY_MONTHS

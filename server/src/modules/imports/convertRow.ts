@@ -62,7 +62,7 @@ function joinNotes(reader: RowReader): string {
   const lines = reader.listCells('notes').map(({ index, text }) => `${notePrefixes[index]}${text}`)
   const quantity = reader.getText('quantity')
   if (quantity && Number(quantity) !== 1) lines.push(`Quantity: ${quantity}`)
-  return lines.join('\n')
+  return [...lines, ...reader.keptLines].join('\n')
 }
 
 /** A row gives an item or errors. Sortly's rows for folders give neither. */
@@ -94,6 +94,7 @@ export function convertRow(
     ...readPrice(reader),
     seller: reader.readText('seller'),
     ...readWarranty(reader),
+    // The notes come last, because they take the other fields' invalid values.
     notes: reader.readText('notes', joinNotes(reader)),
   }
   const { errors } = reader

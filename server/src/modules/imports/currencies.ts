@@ -21,7 +21,7 @@ const LOCAL_SYMBOLS = new Map(CURRENCY_CODES.map((code) => [code, getSymbol(code
 
 /** A shared symbol means `expectedCurrency` when that currency uses it. */
 export function findCurrencyCode(text: string, expectedCurrency: string): string | undefined {
-  const symbol = text.normalize('NFKC').toUpperCase()
+  const symbol = text.toUpperCase()
   if (LOCAL_SYMBOLS.get(expectedCurrency) === symbol) return expectedCurrency
   const internationalCode = CODES_BY_SYMBOL.get(symbol)
   if (internationalCode) return internationalCode

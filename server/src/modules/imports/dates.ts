@@ -45,7 +45,7 @@ function listReadings(text: string, referenceDate: Date): Readings {
     const date = addCalendarDays(SERIAL_DATE_EPOCH, Number(text))
     return { day_first: date, month_first: date }
   }
-  const parts = text.length <= MAX_DATE_LENGTH ? splitDate(text) : []
+  const parts = text.length <= MAX_DATE_LENGTH ? splitDate(text.normalize('NFKC')) : []
   const dayFirstFormat = getDateFormat(parts, 'day_first')
   const monthFirstFormat = getDateFormat(parts, 'month_first')
   const dayFirst = parseParts(parts, dayFirstFormat, referenceDate)

@@ -15,7 +15,7 @@ async function createUnreadableError(bytes: Buffer): Promise<ApiError> {
   if (DOCUMENT_MIME.test(mime)) {
     return new ApiError(415, 'import_not_csv', `file is ${mime}; expected text/csv`)
   }
-  return new ApiError(415, 'import_not_utf8', `file is not UTF-8 text; ${REMEDY}`)
+  return new ApiError(415, 'import_not_utf8', `file is not UTF-8 text, or has NUL bytes; ${REMEDY}`)
 }
 
 /** Drops a byte-order mark. A NUL byte is valid UTF-8, but PostgreSQL cannot store it. */

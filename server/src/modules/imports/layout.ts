@@ -20,6 +20,7 @@ export interface Layout {
   dateQuestion: DateQuestion | null
   decimalQuestion: DecimalQuestion | null
   currency: string
+  keepsInvalidValues: boolean
 }
 
 export interface ImportDefaults {
@@ -80,6 +81,7 @@ export function decideLayout(
     notePrefixes: headers.map((header) =>
       isNotesHeader(header) ? '' : `${getHeaderLabel(header)}: `,
     ),
+    keepsInvalidValues: options.keep_invalid_values ?? false,
     dateColumns,
     dateQuestion: findDateQuestion(Object.values(dateColumns), options.date_order),
     decimalQuestion: findDecimalQuestion(listFieldValues('price'), options.decimal_separator),

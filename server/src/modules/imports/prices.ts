@@ -9,8 +9,19 @@ const PRICE =
 /** One separator before three digits can mark decimals or thousands. */
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/
 
+/** A spreadsheet saves a number as its cell shows it, which can be 1.2495E+03. */
+const SCIENTIFIC_NUMBER = /^\d([.,]\d+)?E[+-]?\d\d?$/i
+const MAX_SYMBOL_LENGTH = 4
+
+function normaliseNumber(text: string): string {
+  const compactText = text.normalize('NFKC').replace(/[\s'’]/g, '')
+  if (!SCIENTIFIC_NUMBER.test(compactText)) return compactText
+  // Six decimals cannot be mistaken for a group of thousands.
+  return Number(compactText.replace(',', '.')).toFixed(6)
+}
+
 function splitPrice(text: string): { digits: string; symbol: string } {
-  const [, prefix = '', digits = '', suffix = ''] = PRICE.exec(text.replace(/[\s'’]/g, '')) ?? []
+  const [, prefix = '', digits = '', suffix = ''] = PRICE.exec(normaliseNumber(text)) ?? []
   return { digits, symbol: prefix + suffix }
 }
 
@@ -47,6 +58,7 @@ export function parsePrice(
   expectedCurrency: string,
 ): CellResult<Price> {
   const { digits, symbol } = splitPrice(text)
+  if (symbol.length > MAX_SYMBOL_LENGTH) return { error: 'not_a_number' }
   if (!columnSeparator && AMBIGUOUS_NUMBER.test(digits)) return { error: 'ambiguous_amount' }
 
   const separator = findProvenSeparator(digits) ?? columnSeparator ?? '.'

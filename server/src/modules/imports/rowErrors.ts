@@ -1,5 +1,6 @@
-import type { RowErrorCode } from '@domain/imports'
+import type { ImportField, RowErrorCode } from '@domain/imports'
 import { MAX_WARRANTY_MONTHS } from '@domain/warranty'
+import { cutToLength } from './cells'
 import type { RowError } from './schemas'
 
 const MAX_EXCERPT_LENGTH = 60
@@ -23,21 +24,20 @@ const REASONS: Record<RowErrorCode, string> = {
 }
 
 export function createExcerpt(text: string): string {
-  const characters = Array.from(text.slice(0, 2 * MAX_EXCERPT_LENGTH + 1))
-  const isCut = characters.length > MAX_EXCERPT_LENGTH
-  return isCut ? `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}…` : text
+  return cutToLength(text, MAX_EXCERPT_LENGTH)
 }
 
 export function createRowError(
   code: RowErrorCode,
   rowNumber: number,
-  cell?: { index: number; header: string; text: string },
+  cell?: { field: ImportField; index: number; header: string; text: string },
 ): RowError {
   const value = cell?.text ? createExcerpt(cell.text) : null
   const location = cell ? `, column "${cell.header}", value "${value ?? ''}"` : ''
   return {
     row: rowNumber,
     column: cell?.header ?? null,
+    field: cell?.field ?? null,
     column_index: cell?.index ?? null,
     value,
     code,

@@ -1,10 +1,12 @@
 import {
+  isValueError,
   TEXT_FIELD_LIMITS,
   type ImportField,
   type RowErrorCode,
   type TextField,
 } from '@domain/imports'
-import { isPlaceholder, type CellResult } from './cells'
+import { cutToLength, isPlaceholder, type CellResult } from './cells'
+import { getHeaderLabel } from './headers'
 import type { Layout } from './layout'
 import { createRowError } from './rowErrors'
 import type { RowError } from './schemas'
@@ -13,6 +15,8 @@ import type { SheetRow } from './sheet'
 /** Reads one row's cells by field, and collects their errors. */
 export class RowReader {
   readonly errors: RowError[] = []
+  /** With `keep_invalid_values`: the invalid cells, as lines for the notes. */
+  readonly keptLines: string[] = []
 
   constructor(
     private readonly row: SheetRow,
@@ -33,27 +37,25 @@ export class RowReader {
   addError(
     code: RowErrorCode,
     field: ImportField,
-    details?: { text: string; maxLength: number },
+    text = this.getText(field),
+    maxLength?: number,
   ): void {
     const index = this.layout.mapping.indexOf(field)
     const header = this.layout.headers[index] ?? ''
-    const cell = { index, header, text: details?.text ?? this.getText(field) }
-    this.errors.push({
-      ...createRowError(code, this.row.number, cell),
-      max_length: details?.maxLength,
-    })
+    if (this.layout.keepsInvalidValues && isValueError({ code, field })) {
+      this.keptLines.push(`${getHeaderLabel(header || field)}: ${text}`)
+      return
+    }
+    const error = createRowError(code, this.row.number, { field, index, header, text })
+    this.errors.push({ ...error, max_length: maxLength })
   }
 
-  /** Lengths are in code points, as the items API counts them. */
+  /** A text above its limit is an error, and is returned cut. The limits count code points. */
   readText(field: TextField, text = this.getText(field)): string | null {
     const maxLength = TEXT_FIELD_LIMITS[field]
-    if (
-      text.length > maxLength &&
-      Array.from(text.slice(0, 2 * maxLength + 1)).length > maxLength
-    ) {
-      this.addError('too_long', field, { text, maxLength })
-    }
-    return text || null
+    const cutText = cutToLength(text, maxLength)
+    if (cutText !== text) this.addError('too_long', field, text, maxLength)
+    return cutText || null
   }
 
   /** Null for an empty cell, a placeholder and an error. */

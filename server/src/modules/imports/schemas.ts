@@ -14,6 +14,11 @@ export const ImportOptions = Type.Object({
   date_order: Type.Optional(DateOrder),
   decimal_separator: Type.Optional(DecimalSeparator),
   currency: Type.Optional(Currency),
+  keep_invalid_values: Type.Optional(
+    Type.Boolean({
+      description: 'Moves an invalid value into the notes instead of refusing its row',
+    }),
+  ),
   skip_invalid_rows: Type.Optional(Type.Boolean()),
   skip_duplicates: Type.Optional(Type.Boolean()),
 })
@@ -31,6 +36,7 @@ export const RowError = defineComponent(
   Type.Object({
     row: Type.Integer({ description: 'The row number that a spreadsheet shows, from 1' }),
     column: allowNull(Type.String({ description: 'The header; null for a whole row' })),
+    field: MappedField,
     column_index: allowNull(Type.Integer()),
     value: allowNull(Type.String()),
     code: defineEnum(ROW_ERROR_CODES),

@@ -24,6 +24,9 @@ const MAX_HEADER_LENGTH = 200
 /** Bounds the work for a file that is padded with rows of empty cells. */
 const MAX_RECORD_COUNT = 10 * MAX_IMPORT_ROWS
 
+/** Anything but the characters that draw a rule or a fence, such as ----- or ```. */
+const CONTENT = /[^-=_*`]/
+
 function createRowLimitError(): ApiError {
   return new ApiError(413, 'import_too_many_rows', `file has more than ${MAX_IMPORT_ROWS} rows`)
 }
@@ -49,7 +52,8 @@ function parseRows(
     on_record(record, { records, empty_lines }) {
       if (records > MAX_RECORD_COUNT) throw createRowLimitError()
       const cells = record.map(cleanCell)
-      if (cells.some(Boolean)) rows.push({ number: records + empty_lines, cells })
+      if (cells.some((cell) => CONTENT.test(cell)))
+        rows.push({ number: records + empty_lines, cells })
       return null
     },
   })
