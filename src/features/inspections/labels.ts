@@ -18,6 +18,7 @@ import type { Baseline, Charge, TemplateRoom } from '@domain/inspections/types'
 import { LIABILITY_LABELS } from '@domain/inspections/wording'
 import { t } from '@/i18n'
 import { formatMoney } from '@/lib/money'
+import { joinDetails } from '@/lib/text'
 
 export const TEMPLATE_ICONS: Record<InspectionTemplate, LucideIcon> = {
   move_in: LogIn,
@@ -34,10 +35,6 @@ export const CHECK_ICONS: Record<CheckKind, LucideIcon> = {
 
 export function selectChecks(outline: Outline, kind: CheckKind): OutlineCheck[] {
   return { meter: outline.meters, key: outline.keys, alarm: outline.alarms }[kind]
-}
-
-export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ')
 }
 
 export function formatProgress(checkedCount: number, entryCount: number): string {

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import Package from 'lucide-react-native/icons/package'
 import type { ReactElement } from 'react'
 import { Row } from '@/components/ui'
-import { joinDetails } from './labels'
+import { joinDetails } from '@/lib/text'
 import type { Item, Property } from './types'
 
 export function ItemLinkRow({ item, property }: { item: Item; property: Property }): ReactElement {

@@ -14,7 +14,3 @@ export function formatInterval(monthCount: number): string {
     ? t('services.schedule.everyYears', { count: monthCount / 12 })
     : t('services.schedule.everyMonths', { count: monthCount })
 }
-
-export function joinDetails(...details: (string | null | undefined | false)[]): string {
-  return details.filter(Boolean).join(' · ')
-}

@@ -1,8 +1,8 @@
 import { chooseOption, showToast } from '@/components/ui'
 import type { DatabaseReader } from '@/database/reader'
 import { t } from '@/i18n'
+import { joinDetails } from '@/lib/text'
 import { useAccount, useLiveQuery } from '@/session'
-import { joinDetails } from './labels'
 import { listEditableProperties, listPropertyItems } from './queries'
 import type { Property } from './types'
 

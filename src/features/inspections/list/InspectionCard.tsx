@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card, IconTile, ProgressBar, StatusChip, Text } from '@/components/ui'
 import { formatDate } from '@/lib/dates'
+import { joinDetails } from '@/lib/text'
 import { useSyncStatus } from '@/session'
 import { selectIsOffline } from '@/sync/engine'
 import { useTheme } from '@/theme'
-import { formatProgress, joinDetails, TEMPLATE_ICONS } from '../labels'
+import { formatProgress, TEMPLATE_ICONS } from '../labels'
 import type { InspectionListItem } from '../queries'
 
 function InspectionChip({

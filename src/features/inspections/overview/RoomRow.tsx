@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next'
 import type { OutlineRoom } from '@domain/inspections/outline'
 import { tallyEntries, type EntryTally } from '@domain/inspections/summary'
 import { Row, StatusChip, useAction } from '@/components/ui'
+import { joinDetails } from '@/lib/text'
 import { useDraftScope } from '../draftScope'
-import { joinDetails } from '../labels'
 import { countRoomPhotos, showRoomMenu } from '../rooms/roomActions'
 
 function RoomChip({ tally }: { tally: EntryTally }): ReactElement | null {
