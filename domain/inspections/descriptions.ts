@@ -1,6 +1,6 @@
 import { CONDITIONS, LIABILITIES, type InspectionTemplate } from './enums'
 import type { OutlineCheck, OutlineEntry } from './outline'
-import { getEntryState, type EntryState, type ReportSummary } from './summary'
+import { getEntryState, type EntryState, type EntryTally, type ReportSummary } from './summary'
 import type { Entry, Party } from './types'
 import {
   CLEANLINESS_LABELS,
@@ -77,7 +77,7 @@ export function listEntryDetails({ cleanliness, quantity }: Entry): Status[] {
 }
 
 /** Such as "12 Good", for each state that occurs. */
-export function listStateCounts({ countsByState }: ReportSummary): Status[] {
+export function listStateCounts({ countsByState }: EntryTally): Status[] {
   return ENTRY_STATES.filter((state) => countsByState[state] > 0).map((state) => ({
     label: `${countsByState[state]} ${STATE_LABELS[state]}`,
     tone: STATE_TONES[state],

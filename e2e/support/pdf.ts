@@ -1,15 +1,19 @@
-import { extractImages, extractText, getDocumentProxy } from 'unpdf'
+import { PDFDocument, PDFName, PDFRawStream } from 'pdf-lib'
+import sharp from 'sharp'
+import { extractText } from 'unpdf'
 
-/** The text of each page, and every image with its size and the colour of its first pixel. */
+async function describeImage({ contents }) {
+  const { width, height } = await sharp(contents).metadata()
+  return { width, height, bytes: contents }
+}
+
+/** The text of each page, and every embedded image, decoded as a JPEG. */
 export async function readPdf(bytes) {
-  const document = await getDocumentProxy(new Uint8Array(bytes))
-  const { text: pages } = await extractText(document)
-  const images = []
-  for (let pageNumber = 1; pageNumber <= pages.length; pageNumber++) {
-    for (const { width, height, data } of await extractImages(document, pageNumber)) {
-      images.push({ width, height, color: [...data.subarray(0, 3)] })
-    }
-  }
-  await document.destroy()
-  return { pages, text: pages.join('\n'), images }
+  const { text: pages } = await extractText(new Uint8Array(bytes))
+  const imageStreams = (await PDFDocument.load(bytes)).context
+    .enumerateIndirectObjects()
+    .map(([, object]) => object)
+    .filter((object) => object instanceof PDFRawStream)
+    .filter(({ dict }) => dict.get(PDFName.of('Subtype')) === PDFName.of('Image'))
+  return { pages, text: pages.join('\n'), images: await Promise.all(imageStreams.map(describeImage)) }
 }

@@ -5,7 +5,7 @@ import {
   type Status,
   type StatusTone,
 } from '@domain/inspections/descriptions'
-import type { Charge, Photo, Signer } from '@domain/inspections/types'
+import type { Charge, Photo, Snapshot } from '@domain/inspections/types'
 import { t } from '@/i18n'
 import { formatDate, toCalendarDate } from '@/lib/dates'
 import { formatMoney } from '@/lib/money'
@@ -28,8 +28,14 @@ export function formatZonedTime(instant: string): string {
   return `${formatDate(toCalendarDate(instant))}, ${new Date(instant).toLocaleTimeString(undefined, options)}`
 }
 
-export function describeSigner({ role, signed_at }: Signer): string {
-  return `${t(`reports.roles.${role}`)} · ${formatZonedTime(signed_at)}`
+/** `prefix` comes first, because a long file name is cut at its end. */
+export function formatDocumentTitle(snapshot: Snapshot, prefix?: string): string {
+  const title = t('reports.document.title', {
+    title: snapshot.title,
+    property: snapshot.property.name,
+    date: formatDate(snapshot.date),
+  })
+  return prefix ? t('reports.document.prefixedTitle', { prefix, title }) : title
 }
 
 export function describeSize({ summary }: Report): string {

@@ -4,8 +4,8 @@ import { usePdfActions, type PdfFile } from '@/features/pdf'
 import { t } from '@/i18n'
 import { useAccount } from '@/session'
 import { buildReportDocument } from './documents/reportDocument'
-import { formatDocumentTitle } from './documents/cover'
 import { recordPdf } from './finalMutations'
+import { formatDocumentTitle } from './format'
 import type { Report } from './report'
 
 /**

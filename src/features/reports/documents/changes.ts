@@ -1,5 +1,5 @@
 import { html, type SafeHtml } from '@domain/html'
-import { getEntryStatus, listEntryDetails } from '@domain/inspections/descriptions'
+import { formatEntryTitle, getEntryStatus, listEntryDetails } from '@domain/inspections/descriptions'
 import type { OutlineEntry } from '@domain/inspections/outline'
 import type { Entry, Photo } from '@domain/inspections/types'
 import { renderChip, renderNote } from '@/features/pdf'
@@ -7,7 +7,7 @@ import { t } from '@/i18n'
 import { formatDate } from '@/lib/dates'
 import { listChargeStatuses } from '../format'
 import type { Report } from '../report'
-import { renderFigure } from './photos'
+import { renderFigure, renderPhotoGrid } from './photos'
 
 function renderSide(label: string, date: string, entry: Entry | null): SafeHtml {
   const chips = entry && [getEntryStatus(entry), ...listEntryDetails(entry)].map(renderChip)
@@ -17,23 +17,23 @@ function renderSide(label: string, date: string, entry: Entry | null): SafeHtml 
   </div>`
 }
 
-function renderPhotoPair(report: Report, change: OutlineEntry, index: number): SafeHtml {
-  const renderCell = (photo: Photo | undefined, label: string): SafeHtml => {
-    if (photo) return renderFigure(photo, `${change.number} ${label}`, true)
-    return html`<div>${index === 0 && html`<div class="photo absent"><p>${t('reports.noPhoto')}</p></div>`}</div>`
-  }
-  return html`<div class="photos">
-    ${renderCell(change.beforePhotos[index], report.baselineLabel)}${renderCell(change.photos[index], t('reports.now'))}
-  </div>`
+function renderPairCell(photo: Photo | undefined, subject: string): SafeHtml {
+  if (photo) return renderFigure(photo, subject, true)
+  return html`<div><div class="photo absent"><p>${t('reports.noPhoto')}</p></div></div>`
 }
 
-/** Before and after side by side. Each further pair of photos is a block of its own. */
+/** Before and after side by side, pair by pair. Photos that have no counterpart follow in a grid. */
 export function renderChange(report: Report, change: OutlineEntry): SafeHtml[] {
   const { number, entry, room, before, photos, beforePhotos } = change
   const { baseline, date, currency } = report.snapshot
+  const beforeSubject = `${formatEntryTitle(change)} (${report.baselineLabel})`
+  const afterSubject = `${formatEntryTitle(change)} (${t('reports.now')})`
+  const hasPhotos = photos.length + beforePhotos.length > 0
+  const pairCount = hasPhotos ? Math.max(1, Math.min(photos.length, beforePhotos.length)) : 0
   const [firstPair, ...laterPairs] = Array.from(
-    { length: Math.max(photos.length, beforePhotos.length) },
-    (_, index) => renderPhotoPair(report, change, index),
+    { length: pairCount },
+    (_, index) =>
+      html`<div class="photos">${renderPairCell(beforePhotos[index], beforeSubject)}${renderPairCell(photos[index], afterSubject)}</div>`,
   )
   const card = html`<article class="card">
     <div class="columns">
@@ -45,5 +45,9 @@ export function renderChange(report: Report, change: OutlineEntry): SafeHtml[] {
     </div>
     ${firstPair}
   </article>`
-  return [card, ...laterPairs.map((pair) => html`<div class="card continued">${pair}</div>`)]
+  const unpairedPhotos = renderPhotoGrid([
+    { subject: beforeSubject, photos: beforePhotos.slice(pairCount) },
+    { subject: afterSubject, photos: photos.slice(pairCount) },
+  ])
+  return [card, ...laterPairs, ...unpairedPhotos]
 }

@@ -10,12 +10,13 @@ import { renderPhotoGrid } from './photos'
 function renderCheck({ baselineLabel, snapshot }: Report, outlineCheck: OutlineCheck): SafeHtml {
   const { check } = outlineCheck
   const status = getCheckStatus(outlineCheck)
+  const statuses = [...(status ? [status] : []), ...listChargeStatuses(check, snapshot.currency)]
   return html`<div class="line">
     <div class="columns">
-      <h3><bdi>${check.name}</bdi></h3>
-      <p class="fit">${listChargeStatuses(check, snapshot.currency).map(renderChip)}${status && renderChip(status)}</p>
+      <b class="name"><bdi>${check.name}</bdi></b>
+      <div>${renderFacts(listCheckValues(outlineCheck, baselineLabel))}${renderNote(check.note)}</div>
+      <p class="fit">${statuses.map(renderChip)}</p>
     </div>
-    ${renderFacts(listCheckValues(outlineCheck, baselineLabel))}${renderNote(check.note)}
   </div>`
 }
 

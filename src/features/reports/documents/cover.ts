@@ -4,20 +4,9 @@ import { formatReference } from '@domain/inspections/snapshot'
 import type { Snapshot } from '@domain/inspections/types'
 import { renderBrand, renderFacts, renderNote, renderPhoto } from '@/features/pdf'
 import { t } from '@/i18n'
-import { formatDate } from '@/lib/dates'
 import { LOGO_PATH } from '@/theme/logo'
 import { listVisitValues } from '../format'
 import type { Report } from '../report'
-
-/** `prefix` comes first, because a long file name is cut at its end. */
-export function formatDocumentTitle(snapshot: Snapshot, prefix?: string): string {
-  const title = t('reports.document.title', {
-    title: snapshot.title,
-    property: snapshot.property.name,
-    date: formatDate(snapshot.date),
-  })
-  return prefix ? t('reports.document.prefixedTitle', { prefix, title }) : title
-}
 
 /** The property's photo, or else the first overview photo, over the mark that shows without one. */
 function renderCoverPhoto({ snapshot, outline }: Report): SafeHtml {

@@ -2,15 +2,15 @@ import { html } from '@domain/html'
 import { formatReference } from '@domain/inspections/snapshot'
 import type { PdfDocument } from '@/features/pdf'
 import { t } from '@/i18n'
-import { listVisitValues } from '../format'
+import { formatDocumentTitle, listVisitValues } from '../format'
 import { listChangedChecks, listChanges, listChecks, type Report } from '../report'
 import { renderChange } from './changes'
 import { renderChecks } from './checks'
-import { formatDocumentTitle, renderCover, renderHeading } from './cover'
+import { renderCover, renderHeading } from './cover'
 import { renderRoom } from './rooms'
 import { renderHash, renderSignatures } from './signatures'
 import { REPORT_STYLES } from './styles'
-import { renderFigures, renderFindings, renderRatingDefinitions } from './summary'
+import { renderFigures, renderFindings, renderRatingDefinitions, renderRoomCounts } from './summary'
 
 function markDraft({ contentHash }: Report, document: PdfDocument): PdfDocument {
   if (contentHash) return document
@@ -35,6 +35,7 @@ export function buildReportDocument(report: Report): PdfDocument {
       renderCover(report),
       html`<section class="new-page"><h2>${t('reports.document.summary')}</h2>${renderFigures(report)}</section>`,
       ...renderFindings(report),
+      ...renderRoomCounts(report),
       renderRatingDefinitions(),
       ...renderChecks(report, listChecks(outline)),
       ...outline.rooms.flatMap((room) => renderRoom(report, room)),

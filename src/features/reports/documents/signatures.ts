@@ -2,14 +2,14 @@ import { html, type SafeHtml } from '@domain/html'
 import type { Signer } from '@domain/inspections/types'
 import { prependHeading, renderGrid } from '@/features/pdf'
 import { t } from '@/i18n'
-import { describeSigner } from '../format'
+import { formatZonedTime } from '../format'
 import type { Report } from '../report'
 
 function renderSigner(signer: Signer): SafeHtml {
   const { width, height, path } = signer.signature
   return html`<div class="card">
     <svg class="signature" viewBox="0 0 ${width} ${height}"><path d="${path}"/></svg>
-    <div><h3><bdi>${signer.name}</bdi></h3><p class="secondary detail">${describeSigner(signer)}</p></div>
+    <div><h3><bdi>${signer.name}</bdi></h3><p class="secondary detail">${t(`reports.roles.${signer.role}`)} · ${formatZonedTime(signer.signed_at)}</p></div>
   </div>`
 }
 

@@ -27,14 +27,17 @@ export const REPORT_STYLES = `
 .columns > .fit { flex: 0 1 auto }
 .name { display: flex; gap: 4pt }
 .name .number { flex: none; min-width: 22pt; color: ${colors.secondary} }
+.excerpt { white-space: nowrap; overflow: hidden; text-overflow: ellipsis }
 .detail { font-size: 9pt }
 .sum { display: flex; justify-content: flex-end; gap: 16pt; padding-top: 4pt }
 .sum .figure { min-width: 14%; text-align: right }
 .sum:last-child { font-weight: 600; color: ${colors.title} }
 .sum:last-child .figure { font-weight: 700 }
-.card > * + *, .line > * + * { margin-top: 5pt }
+.card:not(.stats) > * + *, .line:not(.columns) > * + * { margin-top: 5pt }
 .card .photos { padding-top: 0 }
-.card.continued { margin-top: 4pt }
+.card .columns .label { margin-bottom: 2pt }
+.card .columns .note { margin-top: 3pt }
+.line .facts { gap: 4pt 14pt }
 .photo.absent > p { position: absolute; top: 46%; width: 100%; text-align: center; color: ${colors.secondary} }
 .signature { display: block; width: 100%; height: 70pt; border-bottom: 0.5pt solid ${colors.secondary} }
 .signature path { fill: none; stroke: ${colors.title}; stroke-width: 5; stroke-linecap: round; stroke-linejoin: round }

@@ -6,9 +6,11 @@ import {
   getStateStatus,
   listEntryDetails,
   listStateCounts,
+  type Status,
 } from '@domain/inspections/descriptions'
 import type { OutlineCheck, OutlineEntry } from '@domain/inspections/outline'
-import type { Charge } from '@domain/inspections/types'
+import { tallyEntries } from '@domain/inspections/summary'
+import type { Charge, Entry } from '@domain/inspections/types'
 import { STATE_TONES } from '@domain/inspections/wording'
 import { prependHeading, renderChip, renderStats } from '@/features/pdf'
 import { t } from '@/i18n'
@@ -37,18 +39,25 @@ function renderLine(report: Report, name: SafeHtml, finding: SafeHtml, charge: C
   </div>`
 }
 
+/** The statuses of `entry` that `other` does not share. */
+function listDistinctStatuses(entry: Entry | null, other: Entry | null): Status[] {
+  const [statuses = [], otherStatuses = []] = [entry, other].map((row) =>
+    row ? [getEntryStatus(row), ...listEntryDetails(row)] : [],
+  )
+  return statuses.filter(({ label }) => !otherStatuses.some((status) => status.label === label))
+}
+
 function renderEntryLine(report: Report, outlineEntry: OutlineEntry): SafeHtml {
   const { number, entry, room, before, changes } = outlineEntry
-  const status = getEntryStatus(entry)
-  const earlierStatus = before && getEntryStatus(before)
-  const hasNewStatus = earlierStatus && earlierStatus.label !== status.label
-  const hasNewDetails = changes.includes('cleanliness') || changes.includes('quantity')
+  const statuses = listDistinctStatuses(entry, before)
+  const earlierStatuses = statuses.length > 0 ? listDistinctStatuses(before, entry) : []
   return renderLine(
     report,
     html`<span class="number">${number}</span><p><b><bdi>${entry.element}</bdi></b><br><bdi class="secondary detail">${room.name}</bdi></p>`,
-    html`${hasNewStatus && html`${renderChip(earlierStatus)}→ `}${renderChip(status)}
-      ${hasNewDetails && listEntryDetails(entry).map(renderChip)}
-      ${changes.includes('added') && html`<span class="secondary detail">${t('reports.changeKinds.added')}</span>`}`,
+    html`<p>${earlierStatuses.length > 0 && html`${earlierStatuses.map(renderChip)}→ `}
+      ${(statuses.length > 0 ? statuses : [getEntryStatus(entry)]).map(renderChip)}
+      ${changes.includes('added') && html`<span class="secondary detail">${t('reports.changeKinds.added')}</span>`}</p>
+      <p class="excerpt secondary detail" dir="auto">${entry.note}</p>`,
     entry,
   )
 }
@@ -101,6 +110,18 @@ export function renderFindings(report: Report): SafeHtml[] {
     renderTotals(report),
     ...renderOmissions(report),
   ]
+}
+
+export function renderRoomCounts({ outline }: Report): SafeHtml[] {
+  const lines = outline.rooms.map(({ number, room, photos, entries }) => {
+    const tally = tallyEntries(entries)
+    return html`<div class="line columns">
+      <p class="name"><span class="number">${number}</span> <b><bdi>${room.name}</bdi></b></p>
+      <p>${listStateCounts(tally).map(renderChip)}</p>
+      <p class="amount secondary detail">${t('reports.photoCount', { count: tally.photoCount + photos.length })}</p>
+    </div>`
+  })
+  return prependHeading(html`<h3 class="subheading">${t('reports.document.byRoom')}</h3>`, lines)
 }
 
 export function renderRatingDefinitions(): SafeHtml {

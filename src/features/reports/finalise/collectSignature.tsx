@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { PARTY_ROLES } from '@domain/inspections/enums'
 import type { Party, Signature } from '@domain/inspections/types'
 import { MAX_NAME_LENGTH } from '@domain/limits'
@@ -13,6 +14,8 @@ import {
   Text,
   TextField,
 } from '@/components/ui'
+import { formatDocumentTitle, listStats } from '../format'
+import type { Report } from '../report'
 import { SignaturePad } from './SignaturePad'
 import { toSignature, type Stroke } from './strokes'
 
@@ -20,13 +23,13 @@ export type SignedParty = Party & { signature: Signature }
 
 const nameSchema = createRequiredText(MAX_NAME_LENGTH)
 
-function SigningForm({
-  party,
-  onClose,
-}: {
+interface SigningFormProps {
+  report: Report
   party: Party
-  onClose: (signed?: SignedParty) => void
-}): ReactElement {
+  onClose: (signedParty?: SignedParty) => void
+}
+
+function SigningForm({ report, party, onClose }: SigningFormProps): ReactElement {
   const { t } = useTranslation()
   const [name, setName] = useState(party.name)
   const [role, setRole] = useState(party.role)
@@ -57,7 +60,12 @@ function SigningForm({
       }
       footer={<Button label={t('reports.signing.save')} onPress={submitSignature} />}
     >
-      <Text>{t('reports.declaration')}</Text>
+      <View>
+        <Text variant="strong">{formatDocumentTitle(report.snapshot)}</Text>
+        <Text variant="detail">
+          {listStats(report).map(({ label, value }) => `${label}: ${value}`).join(' · ')}
+        </Text>
+      </View>
       <TextField
         label={t('reports.signing.name')}
         value={name}
@@ -73,6 +81,7 @@ function SigningForm({
       >
         <SignaturePad strokes={strokes} onChange={setStrokes} />
       </Field>
+      <Text>{t('reports.declaration')}</Text>
       <ChoiceField
         label={t('reports.signing.role')}
         options={PARTY_ROLES.map((value) => ({ value, label: t(`reports.roles.${value}`) }))}
@@ -84,6 +93,6 @@ function SigningForm({
 }
 
 /** Fills the screen, so that the phone can be handed over. Resolves to undefined when dismissed. */
-export function collectSignature(party: Party): Promise<SignedParty | undefined> {
-  return showOverlay<SignedParty>((close) => <SigningForm party={party} onClose={close} />)
+export function collectSignature(report: Report, party: Party): Promise<SignedParty | undefined> {
+  return showOverlay<SignedParty>((close) => <SigningForm report={report} party={party} onClose={close} />)
 }

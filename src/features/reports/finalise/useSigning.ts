@@ -37,7 +37,7 @@ export function useSigning(currentReport: Report): Signing {
   const attendees = snapshot.attendees.filter(({ name }) => name !== inspector.name)
 
   async function addSigner(party: Party): Promise<void> {
-    const signedParty = await collectSignature(party)
+    const signedParty = await collectSignature(report, party)
     if (!signedParty) return
     const signer = { ...signedParty, signed_at: getCurrentInstant(account) }
     setSignatures({ snapshot, entries: [...entries, { party, signer }] })

@@ -8,7 +8,7 @@ import {
 } from '@domain/inspections/descriptions'
 import type { OutlineEntry } from '@domain/inspections/outline'
 import type { Entry, Photo } from '@domain/inspections/types'
-import { Card, StatusChip, Text, Touchable } from '@/components/ui'
+import { Card, Text, Touchable } from '@/components/ui'
 import { formatDate } from '@/lib/dates'
 import { useTheme } from '@/theme'
 import { ChipList } from '../chips'
@@ -53,29 +53,25 @@ function SidePhoto({ title, photos, onPress }: SidePhotoProps): ReactElement {
   )
 }
 
-function Side({
-  entry,
-  date,
-  children,
-}: {
-  entry: Entry | null
+interface SideProps {
+  label: string
   date: string
+  entry: Entry | null
   children: ReactNode
-}): ReactElement {
+}
+
+function Side({ label, date, entry, children }: SideProps): ReactElement {
   const { t } = useTranslation()
   const { tw } = useTheme()
   return (
     <View style={tw`flex-1 gap-1.5`}>
+      <Text variant="caption">{`${label} · ${formatDate(date)}`}</Text>
       {children}
-      <View style={tw`flex-row flex-wrap items-center justify-between gap-1`}>
-        {entry ? (
-          <StatusChip {...getEntryStatus(entry)} />
-        ) : (
-          <Text variant="detail">{t('reports.changeKinds.added')}</Text>
-        )}
-        <Text variant="caption">{formatDate(date)}</Text>
-      </View>
-      {entry && <ChipList statuses={listEntryDetails(entry)} />}
+      {entry ? (
+        <ChipList statuses={[getEntryStatus(entry), ...listEntryDetails(entry)]} />
+      ) : (
+        <Text variant="detail">{t('reports.changeKinds.added')}</Text>
+      )}
     </View>
   )
 }
@@ -112,7 +108,7 @@ export function ChangeCard({ report, change, children }: ChangeCardProps): React
         </Text>
       </View>
       <View style={tw`flex-row gap-2.5`}>
-        <Side entry={before} date={baseline?.date ?? date}>
+        <Side label={report.baselineLabel} entry={before} date={baseline?.date ?? date}>
           {hasPhotos && (
             <SidePhoto
               title={beforeTitle}
@@ -121,7 +117,7 @@ export function ChangeCard({ report, change, children }: ChangeCardProps): React
             />
           )}
         </Side>
-        <Side entry={entry} date={date}>
+        <Side label={t('reports.now')} entry={entry} date={date}>
           {hasPhotos && (
             <SidePhoto
               title={afterTitle}

@@ -4,8 +4,8 @@ import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import type { Signature, Signer } from '@domain/inspections/types'
 import { Row } from '@/components/ui'
+import { formatDateTime } from '@/lib/dates'
 import { useTheme } from '@/theme'
-import { describeSigner } from '../format'
 
 /** Black ink, for a white background in both themes. Fills its parent. */
 export function SignatureInk({
@@ -47,13 +47,13 @@ export function SignerRow({
   return (
     <Row
       title={signer.name}
-      subtitle={describeSigner(signer)}
+      subtitle={`${t(`reports.roles.${signer.role}`)} · ${formatDateTime(signer.signed_at)}`}
       leading={
         <View
           accessible
           role="img"
           aria-label={t('reports.signing.image', { name: signer.name })}
-          style={tw`h-11 w-20 overflow-hidden rounded-input border border-outline bg-white`}
+          style={tw`h-10 w-18 overflow-hidden rounded-input border border-outline bg-white`}
         >
           <SignatureInk signature={signer.signature} strokeWidth={10} />
         </View>
