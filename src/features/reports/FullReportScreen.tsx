@@ -34,7 +34,7 @@ type ListItem = Cell | { key: string; type: 'heading'; title: string }
 
 function listRoomItems(outlineRoom: OutlineRoom): ListItem[] {
   const { number, room, photos, entries } = outlineRoom
-  const items: ListItem[] = [{ key: room.id, type: 'heading', title: `${number} ${room.name}` }]
+  const items: ListItem[] = [{ key: room.id, type: 'heading', title: `${number}. ${room.name}` }]
   if (room.note || photos.length > 0 || entries.length === 0) {
     items.push({ key: `${room.id} overview`, type: 'overview', outlineRoom })
   }

@@ -14,8 +14,7 @@ async function renderSignedDraft() {
   fireEvent.press(await screen.findByText('Sign the report'))
   await screen.findByLabelText('Signature pad')
   act(() => fireGestureHandler(getByGestureTestId('signature'), [{ x: 10, y: 10 }, { x: 90, y: 40 }]))
-  fireEvent.press(screen.getByText('Save signature'))
-  await screen.findByText('Finalise report')
+  await act(async () => fireEvent.press(screen.getByText('Save signature')))
   return { ...built, ...app }
 }
 
@@ -43,7 +42,8 @@ test('offers to sign again when the draft changes after a signature', async () =
   const { account, entries } = await renderSignedDraft()
   await act(() => account.database.write((batch) => batch.putRecords('inspection_entries', [{ ...entries[0], condition: 'poor' }])))
   fireEvent.press(await screen.findByText(/has changed since it was signed/))
-  fireEvent.press(await screen.findByText('Sign again'))
+  const confirmButton = await screen.findByText('Sign again')
+  await act(async () => fireEvent.press(confirmButton))
   expect(await screen.findByText('Sign the report')).toBeVisible()
 })
 

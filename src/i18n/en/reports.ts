@@ -159,6 +159,7 @@ export const reports = {
     reportType: 'Report type',
     corrects: 'Corrects report',
     summary: 'Summary',
+    beforeAndAfter: 'Before and after',
     byRoom: 'Room by room',
     condition: 'Condition',
     entry: 'Entry',

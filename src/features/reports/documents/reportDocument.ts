@@ -1,6 +1,6 @@
 import { html } from '@domain/html'
 import { formatReference } from '@domain/inspections/snapshot'
-import type { PdfDocument } from '@/features/pdf'
+import { prependHeading, type PdfDocument } from '@/features/pdf'
 import { t } from '@/i18n'
 import { formatDocumentTitle, listVisitValues } from '../format'
 import { listChangedChecks, listChanges, listChecks, type Report } from '../report'
@@ -64,7 +64,7 @@ export function buildChangesDocument(report: Report): PdfDocument {
       renderHeading(snapshot, t('reports.changes.title'), listVisitValues(report)),
       renderFigures(report),
       ...renderFindings(report),
-      ...listChanges(outline).flatMap((change) => renderChange(report, change)),
+      ...prependHeading(html`<h2>${t('reports.document.beforeAndAfter')}</h2>`, listChanges(outline).flatMap((change) => renderChange(report, change))),
       ...renderChecks(report, listChangedChecks(outline)),
       renderHash(contentHash, t('reports.document.changesNote')),
     ],

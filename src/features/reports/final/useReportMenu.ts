@@ -32,7 +32,7 @@ export function useReportMenu(
   }
 
   const actions = [
-    canEdit && {
+    canEdit && snapshot.template !== 'move_out' && {
       label: t('reports.finalReport.startMoveOut'),
       detail: t('reports.finalReport.startMoveOutDetail'),
       icon: LogOut,

@@ -16,7 +16,6 @@ import { listChargeStatuses } from '../format'
 import type { Report } from '../report'
 import { ReportPhoto } from '../ReportPhoto'
 import { showReportPhotos } from '../ReportPhotoViewer'
-import { EarlierNote } from './EntryView'
 
 interface SidePhotoProps {
   title: string
@@ -128,7 +127,9 @@ export function ChangeCard({ report, change, children }: ChangeCardProps): React
         </Side>
       </View>
       {!!entry.note && <Text selectable>{entry.note}</Text>}
-      <EarlierNote report={report} note={before?.note} />
+      {!!before?.note && (
+        <Text variant="detail">{`${t('reports.earlierNote', { label: report.baselineLabel })}: ${before.note}`}</Text>
+      )}
       <ChipList statuses={listChargeStatuses(entry, currency)} />
       {children}
     </Card>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import {
@@ -18,13 +18,6 @@ import { ChipList } from '../chips'
 import { listChargeStatuses } from '../format'
 import type { Report } from '../report'
 import { PhotoStrip } from './PhotoStrip'
-
-export function EarlierNote({ report, note }: { report: Report; note?: string | null }): ReactNode {
-  const { t } = useTranslation()
-  if (!note) return null
-  const label = t('reports.earlierNote', { label: report.baselineLabel })
-  return <Text variant="detail">{t('reports.earlierValue', { label, value: note })}</Text>
-}
 
 function RowHeader({
   title,
@@ -64,19 +57,19 @@ function Evidence({
   photos,
   beforePhotos,
 }: EvidenceProps): ReactElement {
-  const { t } = useTranslation()
-  const photoCount = t('reports.photoCount', { count: beforePhotos.length })
+  const { tw } = useTheme()
+  const hasEarlierNote = !!earlierNote && earlierNote !== note
   return (
     <>
       {!!note && <Text selectable>{note}</Text>}
       <PhotoStrip title={title} photos={photos} />
-      {earlierNote !== note && <EarlierNote report={report} note={earlierNote} />}
-      {beforePhotos.length > 0 && (
-        <Text variant="detail">
-          {t('reports.earlierValue', { label: report.baselineLabel, value: photoCount })}
-        </Text>
+      {(hasEarlierNote || beforePhotos.length > 0) && (
+        <View style={tw`gap-1.5 rounded-input bg-raised p-3`}>
+          <Text variant="overline">{report.baselineLabel}</Text>
+          {hasEarlierNote && <Text variant="detail">{earlierNote}</Text>}
+          <PhotoStrip title={`${title} · ${report.baselineLabel}`} photos={beforePhotos} />
+        </View>
       )}
-      <PhotoStrip title={`${title} · ${report.baselineLabel}`} photos={beforePhotos} />
     </>
   )
 }
