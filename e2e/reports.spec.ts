@@ -103,10 +103,10 @@ test('prints Greek, Chinese, Arabic and HTML-like notes as typed', async ({ open
   const report = await createMoveIn({ Walls: greek, Sofa: chinese, Oven: arabic, Floor: markup })
   await finaliseByApi(report)
   const { text } = await readPdf((await sharePdf(await openPhone(report.user, report.path))).bytes)
-  // Text is extracted from left to right, so Arabic that is laid out correctly comes out reversed.
+  // A PDF holds Arabic as joined glyphs from left to right; NFKC maps those back to letters.
   const arabicGlyphs = [...arabic].reverse().join('')
   for (const note of [greek, chinese, arabicGlyphs, markup])
-    expect(text).toContain(note)
+    expect(text.normalize('NFKC')).toContain(note)
 })
 
 test('shows a comparison’s changes in the app and in a changes-only PDF', async ({ openPhone }) => {
