@@ -33,7 +33,9 @@ async function inspectFirstProperty(phone) {
   await confirmFinalise(phone)
 }
 
-test('a report made offline survives a restart and arrives whole on a second device', async ({ openPhone }) => {
+test('a report made offline survives a restart and arrives whole on a second device', async ({
+  openPhone,
+}) => {
   const email = createEmail()
   const phone = await openPhone()
   await signUp(phone, email)
@@ -59,7 +61,8 @@ test('a report made offline survives a restart and arrives whole on a second dev
   await secondPhone.expectText('Deep gouge by the door.')
   await secondPhone.tap(/Walls, photo 3$/)
   const photos = secondPhone.page.getByRole('dialog').locator('img')
-  const listWidths = () => photos.evaluateAll((elements) => elements.map(({ naturalWidth }) => naturalWidth))
+  const listWidths = () =>
+    photos.evaluateAll((elements) => elements.map(({ naturalWidth }) => naturalWidth))
   await expect.poll(listWidths).toEqual([1600, 1600, 1600])
   await secondPhone.tap('Close')
   const computeSha256 = (file) => createHash('sha256').update(file).digest('hex')

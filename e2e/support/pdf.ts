@@ -15,5 +15,9 @@ export async function readPdf(bytes) {
     .map(([, object]) => object)
     .filter((object) => object instanceof PDFRawStream)
     .filter(({ dict }) => dict.get(PDFName.of('Subtype')) === PDFName.of('Image'))
-  return { pages, text: pages.join('\n'), images: await Promise.all(imageStreams.map(describeImage)) }
+  return {
+    pages,
+    text: pages.join('\n'),
+    images: await Promise.all(imageStreams.map(describeImage)),
+  }
 }

@@ -12,7 +12,8 @@ async function openAccountWithRowLimit(records) {
   const runQuery = store.query
   store.query = async (sql, parameters) => {
     const rows = await runQuery(sql, parameters)
-    const isTooLarge = (row) => Buffer.byteLength(Object.values(row).join('')) > ANDROID_ROW_LIMIT_BYTES
+    const isTooLarge = (row) =>
+      Buffer.byteLength(Object.values(row).join('')) > ANDROID_ROW_LIMIT_BYTES
     if (rows.some(isTooLarge)) throw new Error('Row too big to fit into CursorWindow')
     return rows
   }
@@ -27,7 +28,13 @@ test('reads a record above the row limit', async () => {
 
 test('reads a queued write above the row limit', async () => {
   const { database, outbox } = await openAccountWithRowLimit()
-  await outbox.enqueue({ description: 'Large', method: 'POST', path: '/large', body: { text: LONG_TEXT }, changes: [] })
+  await outbox.enqueue({
+    description: 'Large',
+    method: 'POST',
+    path: '/large',
+    body: { text: LONG_TEXT },
+    changes: [],
+  })
   const [write] = await listWrites(database)
   expect(write.body.text === LONG_TEXT).toBe(true)
 })

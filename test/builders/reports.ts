@@ -16,11 +16,28 @@ export function buildFinalReport({ draft, property, records }, { baseline = null
     photos: records.inspection_photos,
   }
   const snapshot = buildSnapshot(
-    { inspection: draft, property, content, baseline, signers: [buildSigner()], finalisedAt: CREATED_AT },
+    {
+      inspection: draft,
+      property,
+      content,
+      baseline,
+      signers: [buildSigner()],
+      finalisedAt: CREATED_AT,
+    },
     createId,
   )
-  const signedFields = { content_hash: 'a'.repeat(64), signed_name: 'Robin Hale', received_at: CREATED_AT }
-  const inspection = { ...draft, ...signedFields, status: 'final', finalised_by: createId(), pdf_key: null }
+  const signedFields = {
+    content_hash: 'a'.repeat(64),
+    signed_name: 'Robin Hale',
+    received_at: CREATED_AT,
+  }
+  const inspection = {
+    ...draft,
+    ...signedFields,
+    status: 'final',
+    finalised_by: createId(),
+    pdf_key: null,
+  }
   const signedText = {
     ...signedFields,
     id: draft.id,
@@ -32,6 +49,10 @@ export function buildFinalReport({ draft, property, records }, { baseline = null
     inspection,
     snapshot,
     signedText,
-    records: { properties: [property], inspections: [inspection], inspection_snapshots: [signedText] },
+    records: {
+      properties: [property],
+      inspections: [inspection],
+      inspection_snapshots: [signedText],
+    },
   }
 }

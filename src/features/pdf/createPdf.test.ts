@@ -26,18 +26,29 @@ function createTools({ photoBytes = 100 } = {}) {
     loadFontFaces: async () => '',
     files: { getUri: jest.fn(async (key) => key), findUri: jest.fn(async () => null) },
     images: {
-      compress: jest.fn(async () => ({ uri: await fileSystem.writeTemporary(new Uint8Array(photoBytes), 'photo.jpg') })),
+      compress: jest.fn(async () => ({
+        uri: await fileSystem.writeTemporary(new Uint8Array(photoBytes), 'photo.jpg'),
+      })),
     },
-    printer: { printHtml: jest.fn(async () => fileSystem.writeTemporary(await buildPdfBytes(1), 'print.pdf')) },
+    printer: {
+      printHtml: jest.fn(async () =>
+        fileSystem.writeTemporary(await buildPdfBytes(1), 'print.pdf'),
+      ),
+    },
   }
 }
 
 function printBlocks(tools, blocks, controls = {}) {
   const document = { title: 'Report', reference: 'LIN-1 · 公寓', blocks }
-  return createPdf(tools, document, { signal: new AbortController().signal, reportProgress: jest.fn(), ...controls })
+  return createPdf(tools, document, {
+    signal: new AbortController().signal,
+    reportProgress: jest.fn(),
+    ...controls,
+  })
 }
 
-const buildPhotoBlocks = (count) => Array.from({ length: count }, (_, index) => renderPhoto({ storageKey: `photo-${index}` }))
+const buildPhotoBlocks = (count) =>
+  Array.from({ length: count }, (_, index) => renderPhoto({ storageKey: `photo-${index}` }))
 const listPrintedHtml = (tools) => tools.printer.printHtml.mock.calls.map(([markup]) => markup)
 
 test('prints every photo in sections below the HTML limit', async () => {
@@ -51,7 +62,10 @@ test('prints every photo in sections below the HTML limit', async () => {
 
 test('prints again with smaller photos when the file is over the upload limit', async () => {
   const tools = createTools()
-  const oversizedUri = await tools.fileSystem.writeTemporary(await buildPdfBytes(1, MAX_FILE_BYTES), 'print.pdf')
+  const oversizedUri = await tools.fileSystem.writeTemporary(
+    await buildPdfBytes(1, MAX_FILE_BYTES),
+    'print.pdf',
+  )
   tools.printer.printHtml.mockResolvedValueOnce(oversizedUri)
   const { sizeBytes } = await printBlocks(tools, buildPhotoBlocks(1))
   const [firstEdge, secondEdge] = tools.images.compress.mock.calls.map(([, { maxEdge }]) => maxEdge)
@@ -62,8 +76,11 @@ test('prints again with smaller photos when the file is over the upload limit', 
 test('stops without printing once it is cancelled', async () => {
   const tools = createTools()
   const controller = new AbortController()
-  const reportProgress = (_fraction, detail) => detail === 'Adding photos: 2 of 10' && controller.abort()
-  await expect(printBlocks(tools, buildPhotoBlocks(10), { signal: controller.signal, reportProgress })).rejects.toThrow('cancelled')
+  const reportProgress = (_fraction, detail) =>
+    detail === 'Adding photos: 2 of 10' && controller.abort()
+  await expect(
+    printBlocks(tools, buildPhotoBlocks(10), { signal: controller.signal, reportProgress }),
+  ).rejects.toThrow('cancelled')
   expect(tools.images.compress).toHaveBeenCalledTimes(2)
   expect(tools.printer.printHtml).not.toHaveBeenCalled()
 })
@@ -81,7 +98,9 @@ test('fails with a timeout when the printer never answers', async () => {
 test('refuses to print without a photo that cannot be downloaded', async () => {
   const tools = createTools()
   tools.files.getUri.mockRejectedValue(new AppError('unreachable', 'No network'))
-  await expect(printBlocks(tools, buildPhotoBlocks(1))).rejects.toMatchObject({ code: 'photos_unavailable' })
+  await expect(printBlocks(tools, buildPhotoBlocks(1))).rejects.toMatchObject({
+    code: 'photos_unavailable',
+  })
 })
 
 test('prints without an optional photo that cannot be downloaded', async () => {
@@ -100,7 +119,11 @@ test('does not take a note for a photo', async () => {
 test('inserts the pages of an attachment', async () => {
   const tools = createTools()
   const pdfKey = await tools.fileSystem.writeTemporary(await buildPdfBytes(3), 'receipt.pdf')
-  const { pageCount } = await printBlocks(tools, [html`<p>Before</p>`, { pdfKey, fallback: html`` }, html`<p>After</p>`])
+  const { pageCount } = await printBlocks(tools, [
+    html`<p>Before</p>`,
+    { pdfKey, fallback: html`` },
+    html`<p>After</p>`,
+  ])
   expect(pageCount).toBe(5)
 })
 

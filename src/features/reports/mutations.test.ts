@@ -26,14 +26,17 @@ async function openFinalisedReport() {
     finalise,
     savePdf: (hash = content_hash) => recordPdf(account, draft.id, hash, pdfUri),
     loadReport: () => loadReportRecord(account.database, draft.id),
-    listPaths: async () => (await listWrites(account.database)).map(({ path }) => path.split('/').at(-1)),
+    listPaths: async () =>
+      (await listWrites(account.database)).map(({ path }) => path.split('/').at(-1)),
   }
 }
 
 test('hashes the UTF-8 bytes of the text that it sends', async () => {
   const { account, loadReport } = await openFinalisedReport()
   const [{ body }] = await listWrites(account.database)
-  expect((await loadReport()).contentHash).toBe(createHash('sha256').update(body.snapshot).digest('hex'))
+  expect((await loadReport()).contentHash).toBe(
+    createHash('sha256').update(body.snapshot).digest('hex'),
+  )
 })
 
 test('keeps the first snapshot on the device when the report is finalised again', async () => {

@@ -13,7 +13,12 @@ async function renderSignedDraft() {
   const app = await renderApp(`/inspections/${built.draft.id}/finalise`, { records: built.records })
   fireEvent.press(await screen.findByText('Sign the report'))
   await screen.findByLabelText('Signature pad')
-  act(() => fireGestureHandler(getByGestureTestId('signature'), [{ x: 10, y: 10 }, { x: 90, y: 40 }]))
+  act(() =>
+    fireGestureHandler(getByGestureTestId('signature'), [
+      { x: 10, y: 10 },
+      { x: 90, y: 40 },
+    ]),
+  )
   await act(async () => fireEvent.press(screen.getByText('Save signature')))
   return { ...built, ...app }
 }
@@ -40,7 +45,11 @@ test('says how many entries will print as not inspected', async () => {
 
 test('offers to sign again when the draft changes after a signature', async () => {
   const { account, entries } = await renderSignedDraft()
-  await act(() => account.database.write((batch) => batch.putRecords('inspection_entries', [{ ...entries[0], condition: 'poor' }])))
+  await act(() =>
+    account.database.write((batch) =>
+      batch.putRecords('inspection_entries', [{ ...entries[0], condition: 'poor' }]),
+    ),
+  )
   fireEvent.press(await screen.findByText(/has changed since it was signed/))
   const confirmButton = await screen.findByText('Sign again')
   await act(async () => fireEvent.press(confirmButton))
@@ -73,7 +82,9 @@ test('opens a new draft for a correction', async () => {
   fireEvent.press(screen.getByLabelText('More actions'))
   fireEvent.press(await screen.findByText('Make a correction'))
   await screen.findByText(/This corrects a signed report/)
-  expect(await listWrites(account.database)).toMatchObject([{ body: { supersedes_id: inspection.id } }])
+  expect(await listWrites(account.database)).toMatchObject([
+    { body: { supersedes_id: inspection.id } },
+  ])
 })
 
 test('offers a viewer no correction or move-out', async () => {

@@ -1,5 +1,9 @@
 import { html, type SafeHtml } from '@domain/html'
-import { formatEntryTitle, getEntryStatus, listEntryDetails } from '@domain/inspections/descriptions'
+import {
+  formatEntryTitle,
+  getEntryStatus,
+  listEntryDetails,
+} from '@domain/inspections/descriptions'
 import type { OutlineEntry } from '@domain/inspections/outline'
 import type { Entry, Photo } from '@domain/inspections/types'
 import { renderChip, renderNote } from '@/features/pdf'

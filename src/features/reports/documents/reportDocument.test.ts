@@ -8,7 +8,8 @@ import { buildReport } from '../report'
 import { buildChangesDocument, buildReportDocument } from './reportDocument'
 
 const listKeys = (photos) => photos.map(({ storage_key }) => storage_key).sort()
-const listPrintedKeys = ({ blocks }) => [...new Set(listPhotos(blocks.join('')).map(({ storageKey }) => storageKey))].sort()
+const listPrintedKeys = ({ blocks }) =>
+  [...new Set(listPhotos(blocks.join('')).map(({ storageKey }) => storageKey))].sort()
 
 /** The walls are damaged, with 3 earlier photos, 10 new ones and 1 in a continuation. */
 function buildComparison() {
@@ -18,9 +19,18 @@ function buildComparison() {
   const moveOut = buildDraft()
   const [walls, floor] = moveOut.entries
   Object.assign(walls, { condition: 'damaged', baseline_id: moveIn.entries[0].id })
-  const continuation = createEntry({ id: createId(), room_id: walls.room_id, element: 'Walls', continues_id: walls.id })
+  const continuation = createEntry({
+    id: createId(),
+    room_id: walls.room_id,
+    element: 'Walls',
+    continues_id: walls.id,
+  })
   moveOut.entries.push(continuation)
-  const changePhotos = [...earlierPhotos, ...moveOut.addPhotos(walls, 10), ...moveOut.addPhotos(continuation, 1)]
+  const changePhotos = [
+    ...earlierPhotos,
+    ...moveOut.addPhotos(walls, 10),
+    ...moveOut.addPhotos(continuation, 1),
+  ]
   const otherPhotos = [...moveOut.addPhotos(floor, 2), ...moveOut.addPhotos(moveOut.rooms[1], 1)]
   const baseline = toBaseline(buildFinalReport(moveIn).signedText)
   const { snapshot, inspection } = buildFinalReport(moveOut, { baseline })
@@ -29,7 +39,9 @@ function buildComparison() {
 
 test('prints every photo of a comparison, and the earlier photos of its changes', () => {
   const { report, changePhotos, otherPhotos } = buildComparison()
-  expect(listPrintedKeys(buildReportDocument(report))).toEqual(listKeys([...changePhotos, ...otherPhotos]))
+  expect(listPrintedKeys(buildReportDocument(report))).toEqual(
+    listKeys([...changePhotos, ...otherPhotos]),
+  )
 })
 
 test('prints only the photos of changes in the changes-only PDF', () => {
@@ -47,7 +59,11 @@ test('captions a photo with the clock time where it was taken', () => {
 
 test('escapes every text that a user typed', () => {
   const text = '<script>x</script>'
-  const draft = buildDraft({ title: text, inspector_name: text, rooms: [{ name: text, elements: [text] }] })
+  const draft = buildDraft({
+    title: text,
+    inspector_name: text,
+    rooms: [{ name: text, elements: [text] }],
+  })
   Object.assign(draft.property, { name: text, address: text })
   Object.assign(draft.entries[0], { note: text, condition: 'poor' })
   draft.addPhotos(draft.entries[0], 1)

@@ -64,7 +64,10 @@ export function buildChangesDocument(report: Report): PdfDocument {
       renderHeading(snapshot, t('reports.changes.title'), listVisitValues(report)),
       renderFigures(report),
       ...renderFindings(report),
-      ...prependHeading(html`<h2>${t('reports.document.beforeAndAfter')}</h2>`, listChanges(outline).flatMap((change) => renderChange(report, change))),
+      ...prependHeading(
+        html`<h2>${t('reports.document.beforeAndAfter')}</h2>`,
+        listChanges(outline).flatMap((change) => renderChange(report, change)),
+      ),
       ...renderChecks(report, listChangedChecks(outline)),
       renderHash(contentHash, t('reports.document.changesNote')),
     ],

@@ -32,15 +32,16 @@ export function useReportMenu(
   }
 
   const actions = [
-    canEdit && snapshot.template !== 'move_out' && {
-      label: t('reports.finalReport.startMoveOut'),
-      detail: t('reports.finalReport.startMoveOutDetail'),
-      icon: LogOut,
-      onPress: () =>
-        router.push(
-          `/inspections/new?propertyId=${snapshot.property.id}&baselineId=${snapshot.id}`,
-        ),
-    },
+    canEdit &&
+      snapshot.template !== 'move_out' && {
+        label: t('reports.finalReport.startMoveOut'),
+        detail: t('reports.finalReport.startMoveOutDetail'),
+        icon: LogOut,
+        onPress: () =>
+          router.push(
+            `/inspections/new?propertyId=${snapshot.property.id}&baselineId=${snapshot.id}`,
+          ),
+      },
     outline.isComparison && {
       label: t('reports.changes.pdf'),
       detail: t('reports.changes.subtitle'),

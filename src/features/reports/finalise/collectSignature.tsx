@@ -63,7 +63,9 @@ function SigningForm({ report, party, onClose }: SigningFormProps): ReactElement
       <View>
         <Text variant="strong">{formatDocumentTitle(report.snapshot)}</Text>
         <Text variant="detail">
-          {listStats(report).map(({ label, value }) => `${label}: ${value}`).join(' · ')}
+          {listStats(report)
+            .map(({ label, value }) => `${label}: ${value}`)
+            .join(' · ')}
         </Text>
       </View>
       <TextField
@@ -94,5 +96,7 @@ function SigningForm({ report, party, onClose }: SigningFormProps): ReactElement
 
 /** Fills the screen, so that the phone can be handed over. Resolves to undefined when dismissed. */
 export function collectSignature(report: Report, party: Party): Promise<SignedParty | undefined> {
-  return showOverlay<SignedParty>((close) => <SigningForm report={report} party={party} onClose={close} />)
+  return showOverlay<SignedParty>((close) => (
+    <SigningForm report={report} party={party} onClose={close} />
+  ))
 }
