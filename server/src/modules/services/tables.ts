@@ -19,17 +19,25 @@ import { properties } from '@/modules/properties/tables'
 
 export const serviceType = pgEnum('service_type', SERVICE_TYPES)
 
+const recordColumns = {
+  id: uuid().primaryKey(),
+  property_id: uuid()
+    .notNull()
+    .references(() => properties.id, { onDelete: 'cascade' }),
+}
+
+const itemRecordColumns = {
+  ...recordColumns,
+  item_id: uuid()
+    .notNull()
+    .references(() => items.id, { onDelete: 'cascade' }),
+}
+
 /** A recurring service of one item, such as a yearly gas check. */
 export const serviceSchedules = pgTable(
   'service_schedules',
   {
-    id: uuid().primaryKey(),
-    property_id: uuid()
-      .notNull()
-      .references(() => properties.id, { onDelete: 'cascade' }),
-    item_id: uuid()
-      .notNull()
-      .references(() => items.id, { onDelete: 'cascade' }),
+    ...itemRecordColumns,
     title: text().notNull(),
     interval_months: integer().notNull(),
     earliest_due_date: date().notNull(),
@@ -44,13 +52,7 @@ export const serviceSchedules = pgTable(
 export const serviceRecords = pgTable(
   'service_records',
   {
-    id: uuid().primaryKey(),
-    property_id: uuid()
-      .notNull()
-      .references(() => properties.id, { onDelete: 'cascade' }),
-    item_id: uuid()
-      .notNull()
-      .references(() => items.id, { onDelete: 'cascade' }),
+    ...itemRecordColumns,
     schedule_id: uuid().references(() => serviceSchedules.id, { onDelete: 'set null' }),
     date: date().notNull(),
     type: serviceType().notNull(),
@@ -72,10 +74,7 @@ export const serviceRecords = pgTable(
 export const serviceAttachments = pgTable(
   'service_attachments',
   {
-    id: uuid().primaryKey(),
-    property_id: uuid()
-      .notNull()
-      .references(() => properties.id, { onDelete: 'cascade' }),
+    ...recordColumns,
     service_record_id: uuid()
       .notNull()
       .references(() => serviceRecords.id, { onDelete: 'cascade' }),
