@@ -212,3 +212,20 @@ test('keeps the signature of a colleague who finalised second', async ({ openPho
   await phone.expectText('Everything is up to date')
   expect((await draft.user.call('GET', draft.path)).pdf_key).toBeNull()
 })
+
+test('stays final and offers the PDF again when its printing is cancelled', async ({
+  openPhone,
+}) => {
+  const draft = await createMoveIn()
+  const phone = await openPhone(draft.user, `${draft.path}/finalise`)
+  await phone.page.route('**/preview/print', () => undefined, { times: 1 })
+  await signReport(phone)
+  await phone.tap('Finalise report')
+  await phone.checkScreen('reports-finalise-confirm')
+  await phone.tap('Finalise')
+  await phone.expectText('Laying out the pages')
+  await phone.checkScreen('reports-pdf-progress')
+  await phone.tap('Cancel')
+  await phone.tap(/The PDF isn’t made yet/)
+  expect(await waitForPdfOnRecord(draft)).toMatchObject({ status: 'final' })
+})
