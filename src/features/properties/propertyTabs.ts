@@ -12,10 +12,7 @@ interface PropertyTab {
 
 export const PROPERTY_TABS: PropertyTab[] = [
   { key: 'items', Content: ItemsTab },
-
   { key: 'documents', Content: DocumentsTab },
-
   { key: 'inspections', Content: InspectionsTab },
-
   { key: 'members', Content: MembersTab },
 ]
