@@ -1,6 +1,6 @@
 import { join } from 'node:path'
 import sharp from 'sharp'
-import { LOGO_PATH } from '../src/theme/logo'
+import { LOGO_PATH } from '../domain/logo'
 import { darkPalette, lightPalette } from '../src/theme/palette'
 import { PROJECT_DIRECTORY } from './services/paths'
 

@@ -1,6 +1,7 @@
 import type { FastifyReply } from 'fastify'
 import Type from 'typebox'
 import { html, SafeHtml } from '@domain/html'
+import { LOGO_PATH } from '@domain/logo'
 
 export interface PageContent {
   title: string
@@ -66,7 +67,7 @@ function renderPage({ title, body, styles = '' }: PageContent): SafeHtml {
 </head>
 <body>
   <header class="brand">
-    <svg width="24" height="24" viewBox="0 0 48 48" aria-hidden="true"><path d="M4 6h40v9H4zM10 18h8v25h-8zM30 18h8v25h-8z"/></svg>
+    <svg width="24" height="24" viewBox="0 0 48 48" aria-hidden="true"><path d="${LOGO_PATH}"/></svg>
     Lintel
   </header>
   <main>${body}</main>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle, Path } from 'react-native-svg'
 import { useTheme } from '@/theme'
-import { LOGO_PATH } from '@/theme/logo'
+import { LOGO_PATH } from '@domain/logo'
 import { Icon } from './Icon'
 
 /** A large line drawing of `icon`, standing on a ground line in front of a disc. */

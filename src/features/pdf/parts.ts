@@ -2,7 +2,7 @@ import { html, type SafeHtml } from '@domain/html'
 import type { LabelledValue, Status } from '@domain/inspections/descriptions'
 import { t } from '@/i18n'
 import { splitIntoChunks } from '@/lib/arrays'
-import { LOGO_PATH } from '@/theme/logo'
+import { LOGO_PATH } from '@domain/logo'
 
 export function renderBrand(): SafeHtml {
   return html`<p class="brand"><svg viewBox="0 0 48 48"><path d="${LOGO_PATH}"/></svg>${t('pdf.brand')}</p>`

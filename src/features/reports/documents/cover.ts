@@ -4,7 +4,7 @@ import { formatReference } from '@domain/inspections/snapshot'
 import type { Snapshot } from '@domain/inspections/types'
 import { renderBrand, renderFacts, renderNote, renderPhoto } from '@/features/pdf'
 import { t } from '@/i18n'
-import { LOGO_PATH } from '@/theme/logo'
+import { LOGO_PATH } from '@domain/logo'
 import { listVisitValues } from '../format'
 import type { Report } from '../report'
 
