@@ -67,7 +67,9 @@ async function rasterisePage(page: PDFPageProxy): Promise<Sharp> {
   const viewport = page.getViewport({ scale: RASTER_EDGE / Math.max(width, height) })
   const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height))
   await page.render({ canvas, viewport }).promise
-  return sharp(canvas.data(), { raw: { width: canvas.width, height: canvas.height, channels: 4 } })
+  // `data()` is a view of memory that is freed with the canvas, and sharp reads its input later.
+  const pixels = Buffer.from(canvas.data())
+  return sharp(pixels, { raw: { width: canvas.width, height: canvas.height, channels: 4 } })
 }
 
 async function readPage(page: PDFPageProxy): Promise<PdfPage> {
