@@ -1,5 +1,4 @@
 const MAX_STEM_LENGTH = 60
-// eslint-disable-next-line no-control-regex -- control characters are what it removes
 const FORBIDDEN_CHARACTERS = /[\\/:*?"<>|#%^`[\]{}\u0000-\u001f]/g
 const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i
 

@@ -129,7 +129,7 @@ test('shares the whole account as a ZIP', async ({ openPhone }) => {
     kind: 'manual',
   })
   const phone = await openPhone(user, '/export')
-  await phone.expectText(/^Files, /)
+  await phone.expectText(/^File · /)
   await phone.checkScreen('export-ready')
   await phone.tap('Export everything')
   const { fileName, bytes } = await phone.readShareSheet()

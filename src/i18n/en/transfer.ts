@@ -125,7 +125,7 @@ export const transfer = {
   export: {
     title: 'Export',
     heading: 'Take a copy with you',
-    message: 'Save it to your files or send it on. It opens without Lintel.',
+    message: 'Keep it or send it on. It opens without Lintel.',
     scope: 'From',
     allProperties: 'All properties',
     formatHeading: 'What to export',
@@ -150,12 +150,7 @@ export const transfer = {
       },
     },
     accountScope: 'Lintel',
-    counts: {
-      items: 'Items',
-      services: 'Services',
-      files: 'Files',
-      filesWithSize: 'Files, {{size}}',
-    },
+    counts: { items_one: 'Item', items_other: 'Items', services_one: 'Service', services_other: 'Services', files_one: 'File', files_other: 'Files' },
     offline: 'Exporting needs a connection.',
     unsent_one:
       '1 change on this phone hasn’t been sent yet, so it may be missing from the export.',

@@ -10,6 +10,19 @@ import { fetchExportSummary } from './requests'
 
 const UNKNOWN_COUNT = '–'
 
+interface CountStatProps {
+  name: 'items' | 'services' | 'files'
+  count: number | undefined
+  sizeBytes?: number
+}
+
+function CountStat({ name, count, sizeBytes }: CountStatProps): ReactElement {
+  const { t } = useTranslation()
+  const noun = t(`transfer.export.counts.${name}`, { count: count ?? 0 })
+  const label = sizeBytes ? `${noun} · ${formatFileSize(sizeBytes)}` : noun
+  return <Stat value={count?.toLocaleString() ?? UNKNOWN_COUNT} label={label} />
+}
+
 /** The counts are the server's, so they say what the export will really hold. */
 export function ExportCard({
   propertyId,
@@ -26,9 +39,6 @@ export function ExportCard({
     queryFn: () => fetchExportSummary(account, propertyId),
     enabled: !isOffline,
   })
-  const filesLabel = summary?.file_bytes
-    ? t('transfer.export.counts.filesWithSize', { size: formatFileSize(summary.file_bytes) })
-    : t('transfer.export.counts.files')
 
   return (
     <Card isHighlighted style={tw`gap-0.5`}>
@@ -37,16 +47,10 @@ export function ExportCard({
       </Text>
       <Text variant="detail">{t('transfer.export.message')}</Text>
       <View style={tw`flex-row flex-wrap gap-3 pt-3`}>
-        <Stat
-          value={summary?.item_count.toLocaleString() ?? UNKNOWN_COUNT}
-          label={t('transfer.export.counts.items')}
-        />
-        <Stat
-          value={summary?.service_record_count.toLocaleString() ?? UNKNOWN_COUNT}
-          label={t('transfer.export.counts.services')}
-        />
-        <Stat value={summary?.file_count.toLocaleString() ?? UNKNOWN_COUNT} label={filesLabel} />
-      </View>
+<CountStat name="items" count={summary?.item_count} />
+<CountStat name="services" count={summary?.service_record_count} />
+<CountStat name="files" count={summary?.file_count} sizeBytes={summary?.file_bytes} />
+</View>
     </Card>
   )
 }
