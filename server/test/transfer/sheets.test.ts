@@ -113,6 +113,11 @@ describe('other inventories', () => {
 })
 
 describe('the mapping', () => {
+  test('puts the notes before labelled lines, whatever the column order', async () => {
+    const { items } = await parseCsv('Tags,Item,Notes\nbrass,Lamp,From Gran')
+    expect(items[0].notes).toBe('From Gran\nTags: brass')
+  })
+
   test('reports each column with its field and an example', async () => {
     expect((await parseCsv('Item,Insured\nLamp,\nDesk,yes')).columns).toEqual([
       { header: 'Item', field: 'name', example: 'Lamp' },

@@ -150,7 +150,14 @@ export const transfer = {
       },
     },
     accountScope: 'Lintel',
-    counts: { items_one: 'Item', items_other: 'Items', services_one: 'Service', services_other: 'Services', files_one: 'File', files_other: 'Files' },
+    counts: {
+      items_one: 'Item',
+      items_other: 'Items',
+      services_one: 'Service',
+      services_other: 'Services',
+      files_one: 'File',
+      files_other: 'Files',
+    },
     offline: 'Exporting needs a connection.',
     unsent_one:
       '1 change on this phone hasn’t been sent yet, so it may be missing from the export.',

@@ -56,10 +56,14 @@ function readWarranty(
   }
 }
 
-/** An item has no quantity, so one other than 1 is kept as a line of its notes. */
+/** The user's own notes come first. An item has no quantity, so one other than 1 is a line too. */
 function joinNotes(reader: RowReader): string {
   const { notePrefixes } = reader.layout
-  const lines = reader.listCells('notes').map(({ index, text }) => `${notePrefixes[index]}${text}`)
+  const lines = reader
+    .listCells('notes')
+    .map(({ index, text }) => ({ prefix: notePrefixes[index] ?? '', text }))
+    .sort((a, b) => a.prefix.localeCompare(b.prefix, 'en'))
+    .map(({ prefix, text }) => prefix + text)
   const quantity = reader.getText('quantity')
   if (quantity && Number(quantity) !== 1) lines.push(`Quantity: ${quantity}`)
   return [...lines, ...reader.keptLines].join('\n')

@@ -47,10 +47,10 @@ export function ExportCard({
       </Text>
       <Text variant="detail">{t('transfer.export.message')}</Text>
       <View style={tw`flex-row flex-wrap gap-3 pt-3`}>
-<CountStat name="items" count={summary?.item_count} />
-<CountStat name="services" count={summary?.service_record_count} />
-<CountStat name="files" count={summary?.file_count} sizeBytes={summary?.file_bytes} />
-</View>
+        <CountStat name="items" count={summary?.item_count} />
+        <CountStat name="services" count={summary?.service_record_count} />
+        <CountStat name="files" count={summary?.file_count} sizeBytes={summary?.file_bytes} />
+      </View>
     </Card>
   )
 }
