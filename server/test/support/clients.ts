@@ -60,15 +60,21 @@ export async function createProperty(client, fields = {}) {
   return (await client.post('/properties', { name: 'Alder House', ...fields })).body
 }
 
-/** Adds a new account to a property without the invite flow. */
-export async function createMember(server, propertyId, role, status = 'active') {
-  const client = await createUser(server)
-  const membershipId = randomUUID()
+/** Adds `user` to a property without the invite flow, and returns the membership's id. */
+export async function insertMembership(server, propertyId, user, role, status) {
+  const id = randomUUID()
   await server.query(
     `insert into memberships (id, property_id, user_id, invite_email, role, status, created_at, updated_at)
      values ($1, $2, $3, $4, $5, $6, $7, $7)`,
-    [membershipId, propertyId, client.user.id, client.user.email, role, status, server.clock.now()],
+    [id, propertyId, user.id, user.email, role, status, server.clock.now()],
   )
+  return id
+}
+
+/** Adds a new account to a property without the invite flow. */
+export async function createMember(server, propertyId, role, status = 'active') {
+  const client = await createUser(server)
+  const membershipId = await insertMembership(server, propertyId, client.user, role, status)
   return { ...client, membershipId }
 }
 
