@@ -1,5 +1,4 @@
 export const SCAN_STATUSES = ['queued', 'extracting', 'review', 'saved', 'failed'] as const
-export type ScanStatus = (typeof SCAN_STATUSES)[number]
 
 /** Why a scan failed. The app has a sentence for each one. */
 export const SCAN_FAILURE_REASONS = [

@@ -9,7 +9,6 @@ export const OFFER_STATUSES = ['pending', 'accepted', 'declined', 'cancelled', '
 export type OfferStatus = (typeof OFFER_STATUSES)[number]
 
 export const HANDOVER_SCOPES = ['all', 'selected'] as const
-export type HandoverScope = (typeof HANDOVER_SCOPES)[number]
 
 /** The owner role moves only by a handover. */
 export const ASSIGNABLE_ROLES = ['manager', 'editor', 'viewer'] as const
@@ -17,7 +16,6 @@ export type AssignableRole = (typeof ASSIGNABLE_ROLES)[number]
 
 export const OFFER_LIFETIME_DAYS = 14
 export const MAX_MESSAGE_LENGTH = 1000
-export const MAX_SELECTION_SIZE = 10_000
 
 export function getOfferExpiry(sentAt: string): string {
   return new Date(Date.parse(sentAt) + OFFER_LIFETIME_DAYS * DAY_MS).toISOString()

@@ -2,7 +2,6 @@ export const INSPECTION_TEMPLATES = ['move_in', 'move_out', 'routine', 'blank'] 
 export type InspectionTemplate = (typeof INSPECTION_TEMPLATES)[number]
 
 export const INSPECTION_STATUSES = ['draft', 'final'] as const
-export type InspectionStatus = (typeof INSPECTION_STATUSES)[number]
 
 /** Ordered from best to worst. */
 export const CONDITIONS = ['good', 'fair', 'poor', 'damaged'] as const

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest'
 import { syncSources } from '@/modules/sync/sources'
 import { PULL_PAGE_SIZE } from '@/modules/sync/service'
 import { createMember, createProperty, createUser, pullAll, selectRecords } from './support/clients'
+import { createInventory } from './support/inventory'
 import { setUpTestServer } from './support/testServer'
 
 const server = setUpTestServer()
@@ -92,4 +93,12 @@ test('ignores cursors from another epoch', async () => {
 
 test('never returns the password hash', async () => {
   expect(JSON.stringify(await pullAll(await createUser(server)))).not.toContain('argon2')
+})
+
+test("pulls a deleted id as deleted after another account has reused it", async () => {
+  const [first, second] = [await createInventory(server), await createInventory(server)]
+  const { id } = await first.createItem()
+  await first.owner.delete(`${first.path}/items/${id}`)
+  await second.createItem({ id, name: 'Safe' })
+  expect(selectRecords(await pullAll(first.owner), 'items')).toEqual([null])
 })

@@ -33,6 +33,8 @@ export function defineEnum<Value extends string>(values: readonly Value[]): TUns
 export const Id = Type.String({ pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' })
 export const Instant = Type.String({ format: 'date-time', pattern: '^(19|2\\d)\\d\\d-' })
 export const CalendarDate = Type.String({ format: 'date', pattern: '^(1[89]|2\\d)\\d\\d-' })
+/** A date plus a period, which can pass the last year of `CalendarDate`. */
+export const DerivedDate = Type.String({ format: 'date' })
 export const Amount = Type.String({ pattern: '^\\d{1,10}(\\.\\d{1,2})?$' })
 export const Currency = Type.String({ pattern: '^[A-Z]{3}$' })
 export const Email = Type.String({ maxLength: MAX_EMAIL_LENGTH, pattern: EMAIL_PATTERN.source })

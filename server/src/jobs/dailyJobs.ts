@@ -1,4 +1,5 @@
 import type { Dependencies } from '@/dependencies'
+import { deleteUndeliverableMail } from '@/mail/queue'
 import { sendDigests } from '@/modules/alerts/digest'
 import { deleteExpiredCodes } from '@/modules/accounts/codes'
 import { purgeAccounts } from '@/modules/accounts/purge'
@@ -18,6 +19,7 @@ export const dailyJobs: Record<string, DailyJob> = {
   expire_offers: { hour: 8, run: expireOffers },
   send_digests: { hour: 7, run: sendDigests },
   purge_accounts: { hour: 2, run: purgeAccounts },
+  delete_undeliverable_mail: { hour: 3, run: deleteUndeliverableMail },
   delete_expired_codes: { hour: 3, run: deleteExpiredCodes },
   release_deleted_photos: { hour: 2, run: releaseDeletedPhotos },
   clean_up_files: { hour: 3, run: cleanUpFiles },

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm'
 import type { Queryable } from '@/database/connection'
+import type { Dependencies } from '@/dependencies'
 import type { Mail } from './mailer'
 import { renderMailHtml, renderMailText, type MailContent } from './template'
 
@@ -27,4 +28,14 @@ export async function enqueueMail(
   await transaction.execute(
     sql`select graphile_worker.add_job('send_mail', ${JSON.stringify(mail)}::json)`,
   )
+}
+
+/** The queue would keep a job that has used up its attempts, with its address and text, for ever. */
+export async function deleteUndeliverableMail({ database }: Dependencies): Promise<void> {
+  await database.execute(sql`
+    select graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs
+      where task_identifier = 'send_mail' and attempts >= max_attempts and locked_at is null
+    ))
+  `)
 }

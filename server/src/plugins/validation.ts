@@ -22,4 +22,10 @@ export const validationPlugin = fastifyPlugin(async (app) => {
   app.setValidatorCompiler(({ schema, httpPart }) =>
     (httpPart === 'body' ? bodyValidator : urlValidator).compile(schema),
   )
+
+  // HTTP clients, axios among them, name a type for an absent body, which Fastify would then parse.
+  app.addHook('onRequest', async ({ raw: { headers } }) => {
+    const hasBody = headers['transfer-encoding'] || Number(headers['content-length']) > 0
+    if (!hasBody) delete headers['content-type']
+  })
 })

@@ -14,7 +14,7 @@ import {
   getReport,
   sendChanges,
 } from '../support/inspections'
-import { createParties } from '../support/sharing'
+import { createParties, getRole } from '../support/sharing'
 import { DAY_MS, setUpTestServer, START_TIME } from '../support/testServer'
 import { logIn, readLatestMail } from './support'
 
@@ -210,11 +210,36 @@ describe('purge', () => {
     expect((await client.get('/properties')).body.data).toHaveLength(1)
   })
 
-  test('keeps an account whose property gained a member after the request', async () => {
-    const { owner, property } = await createOwner()
-    await owner.post('/me/deletion')
-    const member = await createMember(server, property.id, 'viewer')
-    await runPurge()
-    expect((await member.get(`/properties/${property.id}`)).status).toBe(200)
+  describe('of an owner whose property gained members after the request', () => {
+    async function purgeOwner() {
+      const { owner, property } = await createOwner()
+      await owner.post('/me/deletion')
+      const viewer = await createMember(server, property.id, 'viewer')
+      const editor = await createMember(server, property.id, 'editor')
+      await runPurge()
+      return { owner, property, viewer, editor }
+    }
+
+    test('still removes the account', async () => {
+      const { owner } = await purgeOwner()
+      expect(await server.listTablesContaining(owner.user.id)).toEqual([])
+    })
+
+    test('makes the highest-ranked member the owner, and keeps the others', async () => {
+      const { property, viewer, editor } = await purgeOwner()
+      expect(await getRole(editor, property.id)).toBe('owner')
+      expect(await getRole(viewer, property.id)).toBe('viewer')
+    })
+
+    test("keeps the property's files", async () => {
+      const { property } = await purgeOwner()
+      expect(isStored(property.cover_key)).toBe(true)
+    })
+
+    test('tells the new owner', async () => {
+      const { editor } = await purgeOwner()
+      const { subject } = await readLatestMail(server, editor.user.email)
+      expect(subject).toBe('You are now the owner of Alder House')
+    })
   })
 })

@@ -25,12 +25,15 @@ const ID_FIELDS = OPERATIONS.flatMap((operation) => {
       operation,
       template,
       field,
-      title: `${operation.id} ${field.name}`,
-      namesPropertyElsewhere: fields.some(
+      hasOtherPropertyField: fields.some(
         (other) => other !== field && !other.isNewId && other.fixture in PROPERTY_FIXTURES,
       ),
     }))
 })
+
+function toTestCase(idField) {
+  return [`${idField.operation.id} ${idField.field.name}`, idField]
+}
 
 async function sendWithForeignId({ operation, template, field }, scenario, foreignScenario) {
   const foreignId = (await foreignScenario.get(field.fixture))[field.key]
@@ -39,7 +42,7 @@ async function sendWithForeignId({ operation, template, field }, scenario, forei
 }
 
 describe.concurrent("refuses an id from another account's records", () => {
-  test.each(ID_FIELDS)('$title', async (idField) => {
+  test.each(ID_FIELDS.map(toTestCase))('%s', async (_title, idField) => {
     const scenario = createScenario(server, idField.template.access.callerName)
     const status = await sendWithForeignId(idField, scenario, createScenario(server))
     expect(status).toBeOneOf(REFUSAL_STATUSES)
@@ -48,11 +51,11 @@ describe.concurrent("refuses an id from another account's records", () => {
 
 describe.concurrent("refuses an id from the same owner's other property", () => {
   const propertyIdFields = ID_FIELDS.filter(
-    ({ field, namesPropertyElsewhere }) =>
-      field.fixture in PROPERTY_FIXTURES && namesPropertyElsewhere,
+    ({ field, hasOtherPropertyField }) =>
+      field.fixture in PROPERTY_FIXTURES && hasOtherPropertyField,
   )
 
-  test.each(propertyIdFields)('$title', async (idField) => {
+  test.each(propertyIdFields.map(toTestCase))('%s', async (_title, idField) => {
     const scenario = createScenario(server, idField.template.access.callerName)
     const otherScenario = createScenario(server, 'owner', { owner: scenario.get('owner') })
     expect(await sendWithForeignId(idField, scenario, otherScenario)).toBeOneOf(REFUSAL_STATUSES)

@@ -161,3 +161,25 @@ test('does not mail a sender who has left the property', async () => {
   const texts = (await listMails(server, editor)).map((mail) => mail.text)
   expect(texts.join()).not.toContain('Private remark')
 })
+
+test.each([
+  ['viewer', 'editor', expect.stringContaining('/review/')],
+  ['editor', 'viewer', null],
+])('pulls the path again when a member changes from %s to %s', async (role, newRole, path) => {
+  const { owner, property } = await createReview(server)
+  const member = await createMember(server, property.id, role)
+  const { cursors } = await pullAll(member)
+  await owner.patch(`/properties/${property.id}/members/${member.membershipId}`, { role: newRole })
+  expect(selectRecords(await pullAll(member, cursors), 'review_links')).toMatchObject([{ path }])
+})
+
+test.each([
+  ['review_links', 'sender_name'],
+  ['review_comments', 'author_name'],
+])('pulls %s again when its %s changes', async (table, field) => {
+  const { owner, link } = await createReview(server)
+  await owner.post(`/review-links/${link.id}/replies`, { body: 'Noted' })
+  const { cursors } = await pullAll(owner)
+  await owner.patch('/me', { display_name: 'Robin Reed' })
+  expect(selectRecords(await pullAll(owner, cursors), table)).toMatchObject([{ [field]: 'Robin Reed' }])
+})

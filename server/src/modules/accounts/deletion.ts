@@ -33,7 +33,7 @@ export function listBlockingProperties(
     .orderBy(properties.name)
 }
 
-async function listOwnedPropertyIds(database: Queryable, userId: string): Promise<string[]> {
+export async function listOwnedPropertyIds(database: Queryable, userId: string): Promise<string[]> {
   const rows = await database
     .select({ id: properties.id })
     .from(properties)
@@ -41,14 +41,9 @@ async function listOwnedPropertyIds(database: Queryable, userId: string): Promis
   return rows.map((row) => row.id)
 }
 
-/** Stops members joining the user's properties until commit, and returns those properties' ids. */
-export async function lockOwnedProperties(
-  transaction: Queryable,
-  userId: string,
-): Promise<string[]> {
+/** Stops members joining the user's properties until commit. */
+export async function lockOwnedProperties(transaction: Queryable, userId: string): Promise<void> {
   await lockScopes(transaction, [userId, ...(await listOwnedPropertyIds(transaction, userId))])
-  // A handover can commit while this waits for the locks.
-  return listOwnedPropertyIds(transaction, userId)
 }
 
 export async function requestDeletion(context: WriteContext): Promise<DeletionSchedule> {

@@ -65,3 +65,20 @@ export function enqueueDeletionMail(transaction: Queryable, email: string): Prom
     ],
   })
 }
+
+export function enqueueSuccessionMail(
+  transaction: Queryable,
+  email: string,
+  propertyName: string,
+): Promise<void> {
+  const heading = `You are now the owner of ${propertyName}`
+  return enqueueMail(transaction, {
+    to: email,
+    subject: heading,
+    heading,
+    paragraphs: [
+      'Its owner deleted their Lintel account, so the property has passed to you, with its records and its other members.',
+      'You can keep it, hand it over or delete it.',
+    ],
+  })
+}

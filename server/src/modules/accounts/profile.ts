@@ -6,6 +6,7 @@ import type { Dependencies } from '@/dependencies'
 import { ApiError } from '@/http/apiError'
 import { offers } from '@/modules/inbox/tables'
 import { memberships } from '@/modules/members/tables'
+import { republishReviewsBy } from '@/modules/reviews/repository'
 import { lockScopes } from '@/modules/sync/scopes'
 import { resolveEditTime } from '@/modules/writes/editTime'
 import { runTransaction, type WriteContext } from '@/modules/writes/transaction'
@@ -47,6 +48,7 @@ export async function updateProfile(
   if (updatedUser.display_name !== storedUser.display_name) {
     await republishMemberships(transaction, updatedUser)
     await republishOffers(transaction, user.id)
+    await republishReviewsBy(transaction, user.id)
   }
   return updatedUser
 }

@@ -4,14 +4,16 @@ import { DELETION_DELAY_DAYS } from '@domain/accounts'
 import type { Queryable } from '@/database/connection'
 import { matchesAnyId } from '@/database/queries'
 import type { Dependencies } from '@/dependencies'
+import { runForEach } from '@/jobs/runForEach'
 import { deleteUnreferencedFiles } from '@/modules/files/cleanUp'
 import { referringScopeIds } from '@/modules/files/references'
 import { files } from '@/modules/files/tables'
 import { deleteScopes } from '@/modules/sync/scopes'
 import { runTransaction } from '@/modules/writes/transaction'
-import { listBlockingProperties, lockOwnedProperties } from './deletion'
+import { listOwnedPropertyIds, lockOwnedProperties } from './deletion'
 import { erasePersonalData } from './erasure'
 import { lockUser } from './repository'
+import { transferSharedProperties } from './succession'
 import { users } from './tables'
 
 /** The files that the user uploaded, and those that a record in `scopeIds` refers to. */
@@ -36,11 +38,13 @@ async function deleteAccountRows(
   transaction: Queryable,
   userId: string,
   deadline: string,
+  now: string,
 ): Promise<string[]> {
   const user = await lockUser(transaction, userId)
   if (!user.deletion_requested_at || user.deletion_requested_at > deadline) return []
-  const propertyIds = await lockOwnedProperties(transaction, userId)
-  if ((await listBlockingProperties(transaction, userId)).length > 0) return []
+  await lockOwnedProperties(transaction, userId)
+  await transferSharedProperties(transaction, userId, now)
+  const propertyIds = await listOwnedPropertyIds(transaction, userId)
 
   const fileIds = await listCandidateFileIds(transaction, userId, [userId, ...propertyIds])
   await erasePersonalData(transaction, user)
@@ -49,7 +53,7 @@ async function deleteAccountRows(
   return fileIds
 }
 
-/** Removes each account whose deletion delay has passed. One failure does not hold back the rest. */
+/** Removes each account whose deletion delay has passed. */
 export async function purgeAccounts(dependencies: Dependencies): Promise<void> {
   const { database, clock } = dependencies
   const deadline = subDays(clock.now(), DELETION_DELAY_DAYS).toISOString()
@@ -58,21 +62,10 @@ export async function purgeAccounts(dependencies: Dependencies): Promise<void> {
     .from(users)
     .where(lte(users.deletion_requested_at, deadline))
 
-  const errors: unknown[] = []
-  for (const { id } of dueUsers) {
-    try {
-      const fileIds = await runTransaction(database, (transaction) =>
-        deleteAccountRows(transaction, id, deadline),
-      )
-      await deleteUnreferencedFiles(dependencies, matchesAnyId(files.id, fileIds))
-    } catch (error) {
-      errors.push(error)
-    }
-  }
-  if (errors.length > 0) {
-    throw new AggregateError(
-      errors,
-      `Failed to purge ${errors.length} of ${dueUsers.length} accounts`,
+  await runForEach(dueUsers, async ({ id }) => {
+    const fileIds = await runTransaction(database, (transaction) =>
+      deleteAccountRows(transaction, id, deadline, clock.now().toISOString()),
     )
-  }
+    await deleteUnreferencedFiles(dependencies, matchesAnyId(files.id, fileIds))
+  })
 }

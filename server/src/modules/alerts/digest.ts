@@ -3,6 +3,7 @@ import { formatUtcDate } from '@domain/calendarDates'
 import type { Configuration } from '@/configuration'
 import type { Queryable } from '@/database/connection'
 import type { Dependencies } from '@/dependencies'
+import { runForEach } from '@/jobs/runForEach'
 import { enqueueMail } from '@/mail/queue'
 import { users } from '@/modules/accounts/tables'
 import { createAppLink } from '@/modules/links/appLinks'
@@ -64,9 +65,7 @@ export async function sendDigests({ database, configuration, clock }: Dependenci
         isNull(users.deletion_requested_at),
       ),
     )
-  for (const user of recipients) {
-    await runTransaction(database, (transaction) =>
-      enqueueDigest(transaction, configuration, user, today),
-    )
-  }
+  await runForEach(recipients, (user) =>
+    runTransaction(database, (transaction) => enqueueDigest(transaction, configuration, user, today)),
+  )
 }

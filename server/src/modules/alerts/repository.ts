@@ -4,7 +4,7 @@ import { EXPIRING_WITHIN_DAYS } from '@domain/warranty'
 import type { Queryable } from '@/database/connection'
 import type { Alert, AlertPage, AlertQuery } from './schemas'
 
-/** An expired warranty is news for this long, which also bounds the digest's catch-up. */
+/** A digest reports an expired warranty for this long, which also bounds the digest's catch-up. */
 const RECENT_EXPIRY_DAYS = 30
 
 interface AlertFilter {
@@ -74,8 +74,8 @@ export function listDigestAlerts(
   userId: string,
   today: string,
 ): Promise<Alert[]> {
-  const isNews = sql`effective_warranty_end >= greatest(
+  const isRecent = sql`effective_warranty_end >= greatest(
     ${today}::date - ${RECENT_EXPIRY_DAYS}::int, (items.created_at at time zone 'UTC')::date
   )`
-  return selectAlerts(database, userId, today, { warranties: isNews })
+  return selectAlerts(database, userId, today, { warranties: isRecent })
 }

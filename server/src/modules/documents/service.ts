@@ -4,6 +4,7 @@ import { requireFound } from '@/http/apiError'
 import type { Page } from '@/http/paging'
 import type { PageQuery } from '@/http/schemas'
 import { authoriseFileReferences } from '@/modules/files/access'
+import { assertNoForeignItems } from '@/modules/items/references'
 import { authoriseRead, authoriseWrite } from '@/modules/members/access'
 import { clampEditTime, resolveEditTime } from '@/modules/writes/editTime'
 import type { WriteContext } from '@/modules/writes/transaction'
@@ -102,6 +103,7 @@ export async function changeDocumentLinks(
 ): Promise<LinkedDocument> {
   await authoriseWrite(context, propertyId, 'edit_records')
   const document = await requireDocument(context.transaction, propertyId, id)
+  await assertNoForeignItems(context.transaction, propertyId, 'unlinked_item_ids', unlinkedItemIds)
   await unlinkItems(context.transaction, id, unlinkedItemIds)
   await linkItems(context, document, links)
   return requireDocument(context.transaction, propertyId, id)

@@ -2,16 +2,16 @@ import { createFileStem } from '@domain/fileNames'
 
 /** Hands out readable paths that stay distinct on file systems that ignore letter case. */
 export class ArchivePaths {
-  private readonly takenPaths = new Set<string>()
+  private readonly reservedPaths = new Set<string>()
 
   /** `directory` is empty or ends with a slash. A repeated title gets a number: "Receipt (2)". */
   private reservePath(directory: string, title: string, suffix: string): string {
     const stem = directory + createFileStem(title.normalize())
     let path = stem + suffix
-    for (let number = 2; this.takenPaths.has(path.toLowerCase()); number++) {
+    for (let number = 2; this.reservedPaths.has(path.toLowerCase()); number++) {
       path = `${stem} (${number})${suffix}`
     }
-    this.takenPaths.add(path.toLowerCase())
+    this.reservedPaths.add(path.toLowerCase())
     return path
   }
 

@@ -13,8 +13,26 @@ export async function openImage(path: string, mime: AllowedMimeType): Promise<Sh
   return sharp(data, { raw: { width, height, channels: 4 } })
 }
 
-export function createCorruptImageError(): ApiError {
+function createCorruptImageError(): ApiError {
   return new ApiError(422, 'corrupt_file', 'file is not a decodable image')
+}
+
+/** An upload is checked by its header only, so its pixels can still prove corrupt here. */
+export async function renderJpeg(
+  path: string,
+  mime: AllowedMimeType,
+  maxEdge: number,
+): Promise<Buffer> {
+  try {
+    const image = await openImage(path, mime)
+    return await image
+      .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 75 })
+      .toBuffer()
+  } catch {
+    throw createCorruptImageError()
+  }
 }
 
 export async function assertValidImage(path: string): Promise<void> {

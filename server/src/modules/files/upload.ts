@@ -1,22 +1,24 @@
 import { createHash, randomUUID } from 'node:crypto'
 import { createWriteStream } from 'node:fs'
 import { rm } from 'node:fs/promises'
+import type { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
-import type { Multipart, MultipartFile } from '@fastify/multipart'
+import type { Multipart } from '@fastify/multipart'
 import { eq } from 'drizzle-orm'
 import { fileTypeFromFile } from 'file-type'
 import Value from 'typebox/value'
-import { ALLOWED_MIME_TYPES, MAX_FILE_BYTES, toAllowedMimeType } from '@domain/limits'
+import { ALLOWED_MIME_TYPES, toAllowedMimeType } from '@domain/limits'
 import { getSingleRow } from '@/database/queries'
 import type { Dependencies } from '@/dependencies'
 import { ApiError } from '@/http/apiError'
+import { readUploadForm } from '@/http/multipart'
 import { Id } from '@/http/schemas'
 import { assertValidImage } from './images'
 import { files, type FileRow } from './tables'
 
 type Content = Pick<FileRow, 'sha256' | 'size_bytes'>
 
-async function writeContent({ file }: MultipartFile, path: string): Promise<Content> {
+async function writeContent(file: Readable, path: string): Promise<Content> {
   const hash = createHash('sha256')
   const output = createWriteStream(path, { flush: true })
   await pipeline(
@@ -29,9 +31,6 @@ async function writeContent({ file }: MultipartFile, path: string): Promise<Cont
     },
     output,
   )
-  if (file.truncated) {
-    throw new ApiError(413, 'file_too_large', `file exceeds the limit of ${MAX_FILE_BYTES} bytes`)
-  }
   return { sha256: hash.digest('hex'), size_bytes: output.bytesWritten }
 }
 
@@ -39,19 +38,8 @@ async function readParts(
   parts: AsyncIterable<Multipart>,
   path: string,
 ): Promise<Content & { id: string }> {
-  let id: unknown = randomUUID()
-  let content: Content | undefined
-  try {
-    for await (const part of parts) {
-      if (part.type === 'file') content = await writeContent(part, path)
-      else if (part.fieldname === 'id') id = part.value
-    }
-  } catch (error) {
-    // An error without a `syscall` comes from the multipart parser, not from the disk.
-    if (error instanceof ApiError || !(error instanceof Error) || 'syscall' in error) throw error
-    throw new ApiError(400, 'validation_failed', `Invalid multipart body: ${error.message}`)
-  }
-  if (!content) throw new ApiError(400, 'validation_failed', 'The multipart body has no file part')
+  const { content, fields } = await readUploadForm(parts, (file) => writeContent(file, path))
+  const { id = randomUUID() } = fields
   if (!Value.Check(Id, id)) throw new ApiError(400, 'validation_failed', 'id must be a UUID')
   return { ...content, id }
 }

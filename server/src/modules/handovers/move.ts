@@ -19,7 +19,7 @@ import type { Handover } from './schemas'
 /** Makes the recipient the owner and the sender a viewer, and removes members who are not kept. */
 export async function moveProperty(
   context: WriteContext,
-  { property_id: propertyId, from_user: senderId }: Handover,
+  { property_id: propertyId, from_user: senderId }: Pick<Handover, 'property_id' | 'from_user'>,
   keptMembershipIds: string[],
 ): Promise<string> {
   const { transaction, user, now } = context

@@ -1,6 +1,6 @@
 import Type, { type Static } from 'typebox'
-import { MAX_BATCH_SIZE } from '@domain/limits'
-import { HANDOVER_SCOPES, MAX_SELECTION_SIZE, OFFER_STATUSES } from '@domain/sharing'
+import { MAX_BATCH_SIZE, MAX_SELECTION_SIZE } from '@domain/limits'
+import { HANDOVER_SCOPES, OFFER_STATUSES } from '@domain/sharing'
 import {
   allowNull,
   createFields,

@@ -1,6 +1,8 @@
+import { buffer } from 'node:stream/consumers'
 import type { Multipart } from '@fastify/multipart'
-import { MAX_FILE_BYTES } from '@domain/limits'
 import { ApiError } from '@/http/apiError'
+import { readUploadForm } from '@/http/multipart'
+import { parseJsonText } from '@/http/json'
 import { createValidator } from '@/plugins/validation'
 import { ImportOptions } from './schemas'
 
@@ -8,28 +10,11 @@ import { ImportOptions } from './schemas'
 const validator = createValidator({ coerceTypes: true })
 const isImportOptions = validator.compile<ImportOptions>(ImportOptions)
 
-function convertMultipartError(error: unknown): ApiError {
-  if (error instanceof Error && 'code' in error && error.code === 'FST_REQ_FILE_TOO_LARGE') {
-    return new ApiError(413, 'file_too_large', `file exceeds the limit of ${MAX_FILE_BYTES} bytes`)
-  }
-  return new ApiError(400, 'validation_failed', `Invalid multipart body: ${String(error)}`)
-}
-
 export async function readImportForm(
   parts: AsyncIterable<Multipart>,
 ): Promise<{ bytes: Buffer; options: ImportOptions }> {
-  let bytes: Buffer | undefined
-  const options: Record<string, unknown> = {}
-  try {
-    for await (const part of parts) {
-      if (part.type === 'file') bytes = await part.toBuffer()
-      else if (part.fieldname === 'mapping') options.mapping = JSON.parse(String(part.value))
-      else options[part.fieldname] = part.value
-    }
-  } catch (error) {
-    throw convertMultipartError(error)
-  }
-  if (!bytes) throw new ApiError(400, 'validation_failed', 'The multipart body has no file part')
+  const { content: bytes, fields: options } = await readUploadForm(parts, buffer)
+  if (typeof options.mapping === 'string') options.mapping = parseJsonText(options.mapping, 'mapping')
   if (!isImportOptions(options)) {
     const message = validator.errorsText(isImportOptions.errors, { dataVar: 'body' })
     throw new ApiError(400, 'validation_failed', message)

@@ -4,6 +4,7 @@ import type { Configuration } from '@/configuration'
 import type { Queryable } from '@/database/connection'
 import type { Dependencies } from '@/dependencies'
 import { ApiError, requireFound } from '@/http/apiError'
+import { runForEach } from '@/jobs/runForEach'
 import type { User } from '@/modules/accounts/schemas'
 import { handovers } from '@/modules/handovers/tables'
 import { isInvitedThrough, removeMemberships } from '@/modules/members/repository'
@@ -158,12 +159,12 @@ export async function expireOffers(dependencies: Dependencies): Promise<void> {
   const { database, configuration, clock } = dependencies
   const now = clock.now().toISOString()
   const isOverdue = and(eq(offers.status, 'pending'), lte(offers.expires_at, now))
-  for (const id of await listPendingOfferIds(database, isOverdue)) {
-    await runTransaction(database, async (transaction) => {
+  await runForEach(await listPendingOfferIds(database, isOverdue), (id) =>
+    runTransaction(database, async (transaction) => {
       const offer = await lockOffer(transaction, id, isOverdue)
       if (!offer) return
       await closeOffer(transaction, offer, 'expired', now)
       await enqueueOutcomeMail(transaction, configuration, offer, 'expired')
-    })
-  }
+    }),
+  )
 }

@@ -4,6 +4,6 @@ import { getInbox } from './service'
 
 export const inboxRoutes: FastifyPluginAsyncTypebox = async (app) => {
   app.get('/inbox', { schema: { operationId: 'getInbox', response: { 200: Inbox } } }, (request) =>
-    getInbox(app.dependencies, request.user.id),
+    getInbox(app.dependencies, request.user),
   )
 }

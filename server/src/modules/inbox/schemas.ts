@@ -45,10 +45,7 @@ export const HandoverPreview = defineComponent(
 )
 export type HandoverPreview = Static<typeof HandoverPreview>
 
-/** An invite or a handover as its recipient sees it. `id` is the invite's or the handover's id. */
-export const Offer = defineComponent(
-  'Offer',
-  Type.Object({
+const offerFields = {
     id: Id,
     kind: defineEnum(OFFER_KINDS),
     status: defineEnum(OFFER_STATUSES),
@@ -63,11 +60,21 @@ export const Offer = defineComponent(
     created_at: Instant,
     expires_at: Instant,
     responded_at: allowNull(Instant),
-  }),
-)
+  }
+
+/** An invite or a handover as its recipient sees it. `id` is the invite's or the handover's id. */
+export const Offer = defineComponent('Offer', Type.Object(offerFields))
 export type Offer = Static<typeof Offer>
 
-export const Inbox = Type.Object({ invites: Type.Array(Offer), handovers: Type.Array(Offer) })
+/** Each offer also has its membership's or handover's fields, for the first of its `properties`. */
+export const Inbox = Type.Object({
+  invites: Type.Array(
+    Type.Object({ ...offerFields, property_id: Id, invite_email: Type.String(), role: defineEnum(ROLES) }),
+  ),
+  handovers: Type.Array(
+    Type.Object({ ...offerFields, property_id: Id, to_email: Type.String(), scope: defineEnum(HANDOVER_SCOPES) }),
+  ),
+})
 export type Inbox = Static<typeof Inbox>
 
 export const OfferResult = Type.Object({ id: Id, status: defineEnum(OFFER_STATUSES) })

@@ -10,7 +10,7 @@ import {
   pickDetails,
 } from '@domain/inspections/rows'
 import type { Photo, PositionedRow, ReportContent } from '@domain/inspections/types'
-import { ApiError, createNotFoundError } from '@/http/apiError'
+import { ApiError, createInvalidReferenceError, createNotFoundError } from '@/http/apiError'
 import type { FileRow } from '@/modules/files/tables'
 import { clampEditTime, resolveEditTime } from '@/modules/writes/editTime'
 import { NewCheck, NewEntry, NewPhoto, NewRoom } from './contentSchemas'
@@ -24,6 +24,7 @@ export interface ChangeContext {
   now: string
   author: Pick<Photo, 'author_id' | 'author_name'>
   readableFiles: Map<string, FileRow>
+  foreignItemIds: string[]
 }
 
 /** An upsert without the fields of a create is an edit of a row that no longer exists. */
@@ -69,6 +70,9 @@ function upsertContent(
       return { ...content, rooms }
     }
     case 'inspection_entries': {
+      if (change.item_id && context.foreignItemIds.includes(change.item_id)) {
+        throw createInvalidReferenceError('item_id', change.item_id)
+      }
       const entries = upsertRow(
         content.entries,
         change.id,

@@ -4,6 +4,7 @@ import { CONTENT_TABLES } from '@domain/inspections/enums'
 import { MAX_BATCH_SIZE } from '@domain/limits'
 import { ApiError } from '@/http/apiError'
 import { defineEnum, Id } from '@/http/schemas'
+import { listForeignItemIds } from '@/modules/items/references'
 import { idempotencyKeys } from '@/modules/writes/tables'
 import type { WriteContext } from '@/modules/writes/transaction'
 import { authoriseInspectionWrite } from './access'
@@ -17,7 +18,7 @@ const OPERATION = 'inspection change'
 /** What the whole request must satisfy. Each change is validated alone, so one fails no other. */
 export const ChangesEnvelope = Type.Object({
   changes: Type.Array(
-    Type.Unsafe<{ write_id: string; storage_key?: unknown }>({
+    Type.Unsafe<{ write_id: string; storage_key?: unknown; item_id?: unknown }>({
       type: 'object',
       required: ['write_id'],
       // `properties` would make the validator remove every other field.
@@ -38,6 +39,10 @@ function parseChange(change: UncheckedChange): InspectionChange {
   return parseValue(action === 'delete' ? RowDelete : UPSERT_SCHEMAS[table], change, 'change')
 }
 
+function listValidIds(changes: UncheckedChange[], field: 'storage_key' | 'item_id'): string[] {
+  return changes.map((change) => change[field]).filter((id) => validator.validate<string>(Id, id))
+}
+
 async function listAppliedWriteIds(
   { transaction, user }: WriteContext,
   writeIds: string[],
@@ -45,7 +50,7 @@ async function listAppliedWriteIds(
   const rows = await transaction
     .select({ key: idempotencyKeys.key })
     .from(idempotencyKeys)
-    .where(and(eq(idempotencyKeys.user_id, user.id), inArray(idempotencyKeys.key, writeIds)))
+    .where(and(eq(idempotencyKeys.user_id, user.id), eq(idempotencyKeys.operation, OPERATION), inArray(idempotencyKeys.key, writeIds)))
   return new Set(rows.map(({ key }) => key))
 }
 
@@ -73,13 +78,12 @@ export async function applyChanges(
     context,
     changes.map((change) => change.write_id),
   )
-  const storageKeys = changes
-    .map((change) => change.storage_key)
-    .filter((key) => validator.validate<string>(Id, key))
+  const itemIds = listValidIds(changes, 'item_id')
   const changeContext = {
     now,
     author: { author_id: user.id, author_name: user.display_name },
-    readableFiles: await loadReadableFiles(context, storageKeys),
+    readableFiles: await loadReadableFiles(context, listValidIds(changes, 'storage_key')),
+    foreignItemIds: await listForeignItemIds(transaction, inspection.property_id, itemIds),
   }
 
   const draft = copyDraft(target.stored)

@@ -59,13 +59,17 @@ export async function loadContent(database: Queryable, id: string): Promise<Time
   }
 }
 
+export function listLinkedItemIds({ entries }: ReportContent): string[] {
+  return entries.flatMap((entry) => entry.item_id ?? [])
+}
+
 /** Clears links to items that the property lacks, such as one deleted while an editor was offline. */
 export async function unlinkUnknownItems(
   database: Queryable,
   propertyId: string,
   content: ReportContent,
 ): Promise<ReportContent> {
-  const itemIds = content.entries.flatMap((entry) => entry.item_id ?? [])
+  const itemIds = listLinkedItemIds(content)
   if (itemIds.length === 0) return content
   const knownItems = indexById(
     await database
@@ -80,7 +84,7 @@ export async function unlinkUnknownItems(
 }
 
 /** PostgreSQL text holds neither NUL nor a lone surrogate, and one would fail the whole batch. */
-function replaceUnstorableCharacters(_key: string, value: unknown): unknown {
+export function replaceUnstorableCharacters(_key: string, value: unknown): unknown {
   return typeof value === 'string' ? value.replace(/[\0\p{Surrogate}]/gu, '\uFFFD') : value
 }
 

@@ -39,7 +39,7 @@ const OFFSET = '(Z|[+-](0\\d|1[0-4]):[0-5]\\d)'
 
 /** Stored as text, so the pattern admits only what `Date.parse` reads. */
 const OffsetTime = Type.String({ format: 'date-time', pattern: `${LOCAL_TIME}${OFFSET}$` })
-const CaptureTime = Type.String({ pattern: `${LOCAL_TIME}${OFFSET}?$` })
+const CaptureTime = Type.String({ format: 'iso-date-time', pattern: `${LOCAL_TIME}${OFFSET}?$` })
 const Count = Type.Integer({ minimum: 0, maximum: MAX_QUANTITY })
 const Fraction = Type.Number({ minimum: 0, maximum: 1 })
 const PixelCount = Type.Integer({ minimum: 1, maximum: 100_000 })

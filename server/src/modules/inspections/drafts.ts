@@ -10,6 +10,7 @@ import {
   assignEditTime,
   loadContent,
   NO_CONTENT,
+  replaceUnstorableCharacters,
   saveContent,
   unlinkUnknownItems,
   type TimedContent,
@@ -43,6 +44,10 @@ export function toSignedDraft(snapshot: Snapshot): Draft {
     details: pickDetails(snapshot),
     detailsEditTime: SIGNED_EDIT_TIME,
   }
+}
+
+function toStorableDetails({ details }: Draft): ReportDetails {
+  return JSON.parse(JSON.stringify(details, replaceUnstorableCharacters))
 }
 
 export function copyDraft(draft: Draft): Draft {
@@ -85,7 +90,7 @@ function insertCorrection(
   draft: Draft,
 ): Promise<InspectionRow> {
   return insertInspection(transaction, {
-    ...draft.details,
+    ...toStorableDetails(draft),
     id: randomUUID(),
     property_id: superseded.property_id,
     baseline_id: superseded.baseline_id,
@@ -115,6 +120,6 @@ export async function saveDraft(
   }
   await saveContent(transaction, inspection, stored, next)
   if (draft.details === stored.details) return inspection
-  const values = { ...draft.details, updated_at: draft.detailsEditTime }
+  const values = { ...toStorableDetails(draft), updated_at: draft.detailsEditTime }
   return updateInspectionRow(transaction, inspection.id, values)
 }

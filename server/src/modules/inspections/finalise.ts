@@ -1,15 +1,16 @@
 import { createHash, randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
-import { indexById, listRows, pickDetails } from '@domain/inspections/rows'
+import { pickDetails } from '@domain/inspections/rows'
 import { listStorageKeys, parseSnapshot, toBaseline } from '@domain/inspections/snapshot'
 import { countReport } from '@domain/inspections/summary'
-import type { PositionedRow, Snapshot } from '@domain/inspections/types'
+import type { Snapshot } from '@domain/inspections/types'
 import { ApiError, createInvalidReferenceError } from '@/http/apiError'
-import { authoriseFileReferences } from '@/modules/files/access'
+import { parseJsonText } from '@/http/json'
+import { assertNoForeignItems } from '@/modules/items/references'
 import { clampEditTime } from '@/modules/writes/editTime'
 import type { WriteContext } from '@/modules/writes/transaction'
-import { assertFinal, authoriseInspectionWrite } from './access'
-import { NO_CONTENT, saveContent, unlinkUnknownItems } from './contentRepository'
+import { authoriseInspectionWrite } from './access'
+import { listLinkedItemIds, NO_CONTENT, saveContent, unlinkUnknownItems } from './contentRepository'
 import { Snapshot as SnapshotSchema } from './contentSchemas'
 import {
   haveEqualValues,
@@ -17,8 +18,8 @@ import {
   loadEditTarget,
   saveDraft,
   toSignedDraft,
-  type Draft,
 } from './drafts'
+import { mergeEdits } from './merge'
 import {
   addFileReferences,
   findSnapshotByHash,
@@ -26,7 +27,7 @@ import {
   insertSnapshot,
   updateInspectionRow,
 } from './repository'
-import type { FinaliseRequest, InspectionSnapshot, PdfRequest } from './schemas'
+import type { FinaliseRequest, InspectionSnapshot } from './schemas'
 import type { InspectionRow } from './tables'
 import {
   assertConsistentContent,
@@ -46,13 +47,7 @@ function parseSnapshotText(text: string): Snapshot {
   if (/\p{Surrogate}/u.test(text)) {
     throw new ApiError(400, 'validation_failed', 'snapshot contains a lone surrogate')
   }
-  let value: unknown
-  try {
-    value = JSON.parse(text)
-  } catch {
-    throw new ApiError(400, 'validation_failed', 'snapshot is not JSON text')
-  }
-  return parseValue(SnapshotSchema, value, 'snapshot')
+  return parseValue(SnapshotSchema, parseJsonText(text, 'snapshot'), 'snapshot')
 }
 
 /** The earlier values in a comparison must be those of a snapshot that the server holds. */
@@ -79,40 +74,13 @@ async function validateSnapshot(
   }
   assertConsistentContent(snapshot)
   await assertBaseline(context, snapshot)
+  const itemIds = listLinkedItemIds(snapshot)
+  await assertNoForeignItems(context.transaction, inspection.property_id, 'item_id', itemIds)
   const readableFiles = await loadReadableFiles(context, listStorageKeys(snapshot))
   for (const photo of snapshot.photos) assertPhotoFile(photo, readableFiles)
   return [...readableFiles.keys()]
 }
 
-/** `base`, with the rows and details in which `edited` differs from `signed`. */
-function overlayEdits(base: Draft, edited: Draft, signed: Draft): Draft {
-  const signedRows = indexById(listRows(signed.content))
-  const isEdited = (row: PositionedRow): boolean => !isDeepStrictEqual(row, signedRows.get(row.id))
-  const overlayRows = <Row extends PositionedRow>(baseRows: Row[], editedRows: Row[]): Row[] => [
-    ...indexById([...baseRows, ...editedRows.filter(isEdited)]).values(),
-  ]
-  const editedIds = new Set(
-    listRows(edited.content)
-      .filter(isEdited)
-      .map(({ id }) => id),
-  )
-  const hasEditedDetails = !isDeepStrictEqual(edited.details, signed.details)
-  const { details, detailsEditTime } = hasEditedDetails ? edited : base
-  return {
-    details,
-    detailsEditTime,
-    content: {
-      rooms: overlayRows(base.content.rooms, edited.content.rooms),
-      entries: overlayRows(base.content.entries, edited.content.entries),
-      checks: overlayRows(base.content.checks, edited.content.checks),
-      photos: overlayRows(base.content.photos, edited.content.photos),
-    },
-    editTimes: new Map([
-      ...base.editTimes,
-      ...[...edited.editTimes].filter(([id]) => editedIds.has(id)),
-    ]),
-  }
-}
 
 async function recordSnapshot(
   context: WriteContext,
@@ -139,7 +107,7 @@ async function recordSnapshot(
 
   const linkedContent = await unlinkUnknownItems(transaction, property_id, snapshot)
   const signed = toSignedDraft({ ...snapshot, ...linkedContent })
-  const merged = overlayEdits(signed, stored, signed)
+  const merged = mergeEdits(signed, stored, signed)
   if (!haveEqualValues(merged, signed)) {
     await saveDraft(context, { inspection, stored: signed }, merged)
   }
@@ -156,7 +124,7 @@ async function keepSecondSnapshot(
   const recorded = parseSnapshot((await getSnapshotRow(transaction, inspection.id)).content)
   const target = await loadEditTarget(transaction, inspection)
   const edited = { ...toSignedDraft(snapshot), detailsEditTime: now }
-  const merged = overlayEdits(target.stored, edited, toSignedDraft(recorded))
+  const merged = mergeEdits(target.stored, edited, toSignedDraft(recorded))
   const correction = await saveDraft(context, target, merged)
   await insertSnapshot(transaction, { ...row, id: randomUUID(), inspection_id: correction.id })
   await addFileReferences(transaction, correction, storageKeys, { isSigned: false })
@@ -181,26 +149,3 @@ export async function finaliseInspection(
   return inspection
 }
 
-export async function recordPdf(
-  context: WriteContext,
-  id: string,
-  { storage_key, content_hash }: PdfRequest,
-): Promise<InspectionRow> {
-  const inspection = await authoriseInspectionWrite(context, id)
-  assertFinal(inspection)
-  // The PDF of a snapshot that arrived second can be printed again from that snapshot.
-  const isOfAnotherSnapshot = content_hash && content_hash !== inspection.content_hash
-  if (isOfAnotherSnapshot || inspection.pdf_key === storage_key) return inspection
-
-  if (inspection.finalised_by && inspection.finalised_by !== context.user.id) {
-    throw new ApiError(403, 'forbidden', `Only the finaliser of inspection ${id} records its PDF`)
-  }
-  if (inspection.pdf_key) {
-    throw new ApiError(409, 'inspection_final', `Inspection ${id} already has a PDF on record`)
-  }
-  const file = (await authoriseFileReferences(context, [storage_key])).get(storage_key)
-  if (file?.mime !== 'application/pdf') {
-    throw new ApiError(415, 'unsupported_file_type', `File ${storage_key} is not a PDF`)
-  }
-  return updateInspectionRow(context.transaction, id, { pdf_key: storage_key })
-}

@@ -128,13 +128,13 @@ export async function deleteUnsignedFileReferences(
   database: Queryable,
   receivedBefore: string,
 ): Promise<void> {
-  const settledIds = database
+  const inspectionIds = database
     .select({ id: inspections.id })
     .from(inspections)
     .where(sql`${inspections.received_at} < ${receivedBefore}`)
   await database
     .delete(inspectionFiles)
     .where(
-      and(eq(inspectionFiles.is_signed, false), inArray(inspectionFiles.inspection_id, settledIds)),
+      and(eq(inspectionFiles.is_signed, false), inArray(inspectionFiles.inspection_id, inspectionIds)),
     )
 }

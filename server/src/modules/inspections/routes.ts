@@ -3,7 +3,8 @@ import { definePage, IdParams, NoContent, PageQuery, RecordParams } from '@/http
 import { authoriseRead } from '@/modules/members/access'
 import { runWrite } from '@/modules/writes/transaction'
 import { applyChanges, ChangesEnvelope } from './changes'
-import { finaliseInspection, recordPdf } from './finalise'
+import { finaliseInspection } from './finalise'
+import { recordPdf } from './pdf'
 import { listInspections } from './repository'
 import {
   ChangeResults,

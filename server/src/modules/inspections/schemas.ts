@@ -91,6 +91,16 @@ export const InspectionSnapshot = defineComponent(
 )
 export type InspectionSnapshot = Static<typeof InspectionSnapshot>
 
+const InitialRoom = Type.Object({ ...NewRoom.properties, id: createFields.id })
+const InitialCheck = Type.Object({ ...NewCheck.properties, id: createFields.id })
+const InitialEntry = Type.Object({
+  ...NewEntry.properties,
+  id: createFields.id,
+  room_id: Type.Optional(Id),
+  /** Without `room_id`, the name of a room, which is added if `rooms` lacks it. */
+  room: Type.Optional(Name),
+})
+
 export const InspectionCreate = Type.Object({
   ...createFields,
   ...optionalDetails,
@@ -98,9 +108,9 @@ export const InspectionCreate = Type.Object({
   title: Details.properties.title,
   baseline_id: Type.Optional(allowNull(Id)),
   supersedes_id: Type.Optional(allowNull(Id)),
-  rooms: Type.Optional(Type.Array(NewRoom)),
-  entries: Type.Optional(Type.Array(NewEntry)),
-  checks: Type.Optional(Type.Array(NewCheck)),
+  rooms: Type.Optional(Type.Array(InitialRoom)),
+  entries: Type.Optional(Type.Array(InitialEntry)),
+  checks: Type.Optional(Type.Array(InitialCheck)),
   photos: Type.Optional(Type.Array(NewPhoto)),
 })
 export type InspectionCreate = Static<typeof InspectionCreate>

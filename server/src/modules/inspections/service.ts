@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import { subDays } from 'date-fns/subDays'
-import { createCheck, createEntry, createPhoto, createRoom } from '@domain/inspections/rows'
 import { buildSnapshot, parseSnapshot, toBaseline } from '@domain/inspections/snapshot'
-import type { ReportContent, Snapshot } from '@domain/inspections/types'
+import type { Snapshot } from '@domain/inspections/types'
 import type { Database, Queryable } from '@/database/connection'
 import type { Dependencies } from '@/dependencies'
 import { createInvalidReferenceError } from '@/http/apiError'
-import type { User } from '@/modules/accounts/schemas'
+import { assertNoForeignItems } from '@/modules/items/references'
 import { authoriseWrite } from '@/modules/members/access'
 import { getProperty } from '@/modules/properties/service'
 import { clampEditTime, resolveEditTime } from '@/modules/writes/editTime'
@@ -14,11 +13,13 @@ import type { WriteContext } from '@/modules/writes/transaction'
 import { assertDraft, authoriseInspectionRead, authoriseInspectionWrite } from './access'
 import {
   assignEditTime,
+  listLinkedItemIds,
   loadContent,
   NO_CONTENT,
   saveContent,
   unlinkUnknownItems,
 } from './contentRepository'
+import { buildInitialContent } from './initialContent'
 import {
   deleteInspectionRow,
   deleteUnsignedFileReferences,
@@ -64,18 +65,6 @@ export function getReport(
   )
 }
 
-/** A row without a `position` takes its index. */
-function buildContent(fields: InspectionCreate, user: User): ReportContent {
-  const { rooms = [], entries = [], checks = [], photos = [] } = fields
-  const author = { author_id: user.id, author_name: user.display_name }
-  return {
-    rooms: rooms.map((room, position) => createRoom({ position, ...room })),
-    entries: entries.map((entry, position) => createEntry({ position, ...entry })),
-    checks: checks.map((check, position) => createCheck({ position, ...check })),
-    photos: photos.map((photo, position) => createPhoto({ position, ...author, ...photo })),
-  }
-}
-
 /** The other report can still be a draft here: its finalise may be waiting for uploads. */
 async function assertLinkedInspections(
   database: Queryable,
@@ -101,9 +90,10 @@ export async function createInspection(
   const existingInspection = await findInspection(transaction, id)
   if (existingInspection?.property_id === propertyId) return existingInspection
 
-  const content = buildContent(fields, user)
+  const content = buildInitialContent(fields, user)
   assertConsistentContent(content)
   await assertLinkedInspections(transaction, propertyId, fields)
+  await assertNoForeignItems(transaction, propertyId, 'item_id', listLinkedItemIds(content))
   const storageKeys = content.photos.map((photo) => photo.storage_key)
   const readableFiles = await loadReadableFiles(context, storageKeys)
   for (const photo of content.photos) assertPhotoFile(photo, readableFiles)

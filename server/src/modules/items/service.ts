@@ -8,6 +8,7 @@ import { authoriseRead, authoriseWrite } from '@/modules/members/access'
 import { clampEditTime, resolveEditTime } from '@/modules/writes/editTime'
 import type { WriteContext } from '@/modules/writes/transaction'
 import { resolveLabelFields } from './labelFields'
+import { assertNoForeignItems } from './references'
 import {
   deleteItemRows,
   findItem,
@@ -88,6 +89,7 @@ export async function updateItems(
 ): Promise<ItemCount> {
   await authoriseWrite(context, propertyId, 'edit_records')
   const { transaction, now } = context
+  await assertNoForeignItems(transaction, propertyId, 'item_ids', ids)
   const latestEditTime = await findLatestEditTime(transaction, propertyId, ids)
   if (!latestEditTime) return { item_count: 0 }
 
@@ -106,6 +108,7 @@ export async function deleteItems(
   ids: string[],
 ): Promise<ItemCount> {
   await authoriseWrite(context, propertyId, 'edit_records')
+  await assertNoForeignItems(context.transaction, propertyId, 'item_ids', ids)
   return { item_count: await deleteItemRows(context.transaction, propertyId, ids) }
 }
 
@@ -114,6 +117,7 @@ export async function deleteItem(
   propertyId: string,
   id: string,
 ): Promise<void> {
-  const { item_count: itemCount } = await deleteItems(context, propertyId, [id])
+  await authoriseWrite(context, propertyId, 'edit_records')
+  const itemCount = await deleteItemRows(context.transaction, propertyId, [id])
   if (itemCount === 0) throw createNotFoundError('item', id)
 }

@@ -68,7 +68,11 @@ export async function createInvite(
   const { transaction, user, now } = context
   const email = normaliseEmail(request.invite_email)
   const existingMemberships = await listMembershipsByEmail(transaction, propertyIds, email)
-  const isRepeat = (await findOffer(transaction, id))?.sender_id === user.id
+  const storedOffer = await findOffer(transaction, id)
+  const isRepeat =
+    storedOffer?.kind === 'invite' &&
+    storedOffer.sender_id === user.id &&
+    storedOffer.properties.every((property) => propertyIds.includes(property.id))
   if (isRepeat) return { id, memberships: existingMemberships }
 
   await authoriseSending(context)

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm'
 import { canManageMembership } from '@domain/sharing'
 import type { Queryable } from '@/database/connection'
 import { ApiError, requireFound } from '@/http/apiError'
+import { republishShareableLinks } from '@/modules/reviews/repository'
 import { resolveEditTime } from '@/modules/writes/editTime'
 import type { WriteContext } from '@/modules/writes/transaction'
 import { authoriseWrite, ROLE_PERMISSIONS } from './access'
@@ -53,6 +54,7 @@ export async function changeRole(
   const values = { role, updated_at: resolveEditTime(updated_at, membership.updated_at, now) }
   await updateMemberships(transaction, eq(memberships.id, id), values)
   if (membership.invite_id) await refreshInvite(transaction, membership.invite_id, now)
+  else await republishShareableLinks(transaction, propertyId)
   if (!ROLE_PERMISSIONS[role].includes('manage_members')) {
     await revokeInvitesSentBy(context, membership)
   }

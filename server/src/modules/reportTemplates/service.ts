@@ -58,5 +58,6 @@ export async function updateReportTemplate(
 }
 
 export async function deleteReportTemplate(context: WriteContext, id: string): Promise<void> {
-  if (await lockOwnTemplate(context, id)) await deleteReportTemplateRow(context.transaction, id)
+  requireFound(await lockOwnTemplate(context, id), 'report template', id)
+  await deleteReportTemplateRow(context.transaction, id)
 }

@@ -2,9 +2,10 @@ import { createRequire } from 'node:module'
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox'
 import Type from 'typebox'
 import { formatReference } from '@domain/inspections/snapshot'
+import { MAX_IMAGE_EDGE } from '@domain/limits'
 import { requireFound } from '@/http/apiError'
 import { defineEnum } from '@/http/schemas'
-import { openImage } from '@/modules/files/images'
+import { renderJpeg } from '@/modules/files/images'
 import { BinaryResponse, sendFile } from '@/modules/files/sendFile'
 import type { FileRow } from '@/modules/files/tables'
 import { ensureThumbnail } from '@/modules/files/thumbnails'
@@ -49,8 +50,8 @@ export const reviewFileRoutes: FastifyPluginAsyncTypebox = async (app) => {
       const path = dependencies.storage.getPath(file.id)
       if (file.mime !== 'image/heic') return sendFile(reply, path, file.mime, PHOTO_CACHE_CONTROL)
       // Only Safari displays HEIC.
-      const image = await openImage(path, file.mime)
-      return reply.type('image/jpeg').send(await image.jpeg().toBuffer())
+      const jpeg = await renderJpeg(path, file.mime, MAX_IMAGE_EDGE)
+      return reply.type('image/jpeg').send(jpeg)
     },
   )
 

@@ -160,7 +160,7 @@ export const reviewPageRoutes: FastifyPluginAsyncTypebox = async (app) => {
     },
     async (request, reply) => {
       const link = await authoriseToken(dependencies.database, request.params.token)
-      const uploadHash = await hashUpload(() => request.file())
+      const uploadHash = await hashUpload(request.parts())
       const pdf = await findRecordedPdf(dependencies.database, link.inspection_id)
       const paths = getPagePaths(dependencies.configuration, link.token)
       return sendPage(reply, renderPdfCheckPage(paths, pdf?.sha256, uploadHash))

@@ -1,9 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto'
-import type { MultipartFile } from '@fastify/multipart'
+import type { Readable } from 'node:stream'
+import type { Multipart } from '@fastify/multipart'
 import { getReviewAccess } from '@domain/reviews'
 import type { Queryable } from '@/database/connection'
 import type { Dependencies } from '@/dependencies'
 import { ApiError } from '@/http/apiError'
+import { readUploadForm } from '@/http/multipart'
 import { lockScopes } from '@/modules/sync/scopes'
 import { runTransaction } from '@/modules/writes/transaction'
 import { addComment, loadReviewedSnapshot } from './comments'
@@ -75,17 +77,18 @@ export function acknowledgeReport(
   })
 }
 
+async function hashStream(stream: Readable): Promise<string> {
+  const hash = createHash('sha256')
+  for await (const chunk of stream) hash.update(chunk)
+  return hash.digest('hex')
+}
+
 /** Hashes an upload without storing it. Null if it is larger than any PDF on record can be. */
-export async function hashUpload(
-  readUpload: () => Promise<MultipartFile | undefined>,
-): Promise<string | null> {
+export async function hashUpload(parts: AsyncIterable<Multipart>): Promise<string | null> {
   try {
-    const upload = await readUpload()
-    if (!upload) throw new Error('no file part')
-    const hash = createHash('sha256')
-    for await (const chunk of upload.file) hash.update(chunk)
-    return upload.file.truncated ? null : hash.digest('hex')
+    return (await readUploadForm(parts, hashStream)).content
   } catch (error) {
-    throw new ApiError(400, 'validation_failed', `Invalid multipart body: ${error}`)
+    if (error instanceof ApiError && error.code === 'file_too_large') return null
+    throw error
   }
 }

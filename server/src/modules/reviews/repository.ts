@@ -86,6 +86,27 @@ export async function revokeReviewLinks(
     .where(and(eq(reviewLinks.property_id, propertyId), isNull(reviewLinks.revoked_at)))
 }
 
+/** Rewrites the links whose `path` depends on the reader's role, so that members pull them again. */
+export async function republishShareableLinks(
+  transaction: Queryable,
+  propertyId: string,
+): Promise<void> {
+  const { property_id, recipient_email, revoked_at } = reviewLinks
+  await transaction
+    .update(reviewLinks)
+    .set({ property_id: propertyId })
+    .where(and(eq(property_id, propertyId), isNull(recipient_email), isNull(revoked_at)))
+}
+
+/** Rewrites the links and replies that carry the user's name, so that members pull the new one. */
+export async function republishReviewsBy(transaction: Queryable, userId: string): Promise<void> {
+  await transaction.update(reviewLinks).set({ sent_by: userId }).where(eq(reviewLinks.sent_by, userId))
+  await transaction
+    .update(reviewComments)
+    .set({ author_id: userId })
+    .where(eq(reviewComments.author_id, userId))
+}
+
 function selectComments(database: Queryable, condition: SQL): Promise<ReviewComment[]> {
   const { author_id, ...columns } = getTableColumns(reviewComments)
   const author_name = sql<string | null>`case when ${reviewComments.is_reply}

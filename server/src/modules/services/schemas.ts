@@ -9,6 +9,7 @@ import {
   Currency,
   defineComponent,
   defineEnum,
+  DerivedDate,
   Id,
   Instant,
   Name,
@@ -85,7 +86,7 @@ const ScheduleFields = Type.Object({
 
 export const ServiceSchedule = defineComponent(
   'ServiceSchedule',
-  Type.Object({ ...identityFields, ...ScheduleFields.properties, next_due_date: CalendarDate }),
+  Type.Object({ ...identityFields, ...ScheduleFields.properties, next_due_date: DerivedDate }),
 )
 export type ServiceSchedule = Static<typeof ServiceSchedule>
 

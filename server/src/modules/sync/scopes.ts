@@ -21,8 +21,7 @@ export async function deleteScopes(transaction: Queryable, ids: readonly string[
 
 /**
  * Makes the next pull report `recordId` as deleted. For a create that resolved to an existing
- * record: the phone already shows a record with the id that it chose. The table's sync source must
- * filter by scope, because `recordId` comes from the request.
+ * record: the phone already shows a record with the id that it chose.
  */
 export async function insertTombstone(
   transaction: Queryable,

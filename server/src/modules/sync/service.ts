@@ -1,8 +1,9 @@
+import { indexById } from '@domain/inspections/rows'
 import type { Database, Queryable } from '@/database/connection'
 import { getSingleRow } from '@/database/queries'
 import { listAccessibleScopes, listChanges, type ChangeRow } from './repository'
 import type { PullRequest, PullResponse } from './schemas'
-import { syncSources } from './sources'
+import { syncSources, type SyncedRecord } from './sources'
 
 export const PULL_PAGE_SIZE = 2000
 
@@ -18,10 +19,15 @@ function groupIdsByTable(rows: ChangeRow[], newPropertyIds: string[]): Map<strin
   return idsByTable
 }
 
+function getScopeId(record: SyncedRecord): string {
+  return record.property_id ?? record.user_id ?? record.recipient_id ?? record.id
+}
+
 async function loadRecords(
   transaction: Queryable,
   idsByTable: Map<string, Set<string>>,
   userId: string,
+  cursors: PullResponse['cursors'],
 ): Promise<PullResponse['changes']> {
   const changes: PullResponse['changes'] = []
   for (const [table, ids] of idsByTable) {
@@ -29,7 +35,8 @@ async function loadRecords(
     const listRecords = syncSources[table]
     if (!listRecords) throw new Error(`syncSources has no entry for the tracked table ${table}`)
     const records = await listRecords(transaction, [...ids], userId)
-    const recordsById = new Map(records.map((record) => [record.id, record]))
+    // Ids are client-made, so a tombstone's id can since have been used in someone else's scope.
+    const recordsById = indexById(records.filter((record) => getScopeId(record) in cursors))
     for (const id of ids) changes.push({ table, id, record: recordsById.get(id) ?? null })
   }
   return changes
@@ -57,7 +64,7 @@ async function readPage(
   const newPropertyIds = scopes
     .map(({ id }) => id)
     .filter((id) => id !== userId && requestCursors[id] === undefined)
-  const changes = await loadRecords(transaction, groupIdsByTable(pageRows, newPropertyIds), userId)
+  const changes = await loadRecords(transaction, groupIdsByTable(pageRows, newPropertyIds), userId, cursors)
   return { changes, cursors, has_more: rows.length > PULL_PAGE_SIZE, epoch }
 }
 

@@ -18,8 +18,16 @@ import { listCommentsByIds, listLinksByIds } from '@/modules/reviews/repository'
 import { listScansByIds } from '@/modules/scans/repository'
 import * as services from '@/modules/services/repository'
 
+/** The first of `property_id`, `user_id`, `recipient_id` and `id` that it has names its scope. */
+export interface SyncedRecord {
+  id: string
+  property_id?: string
+  user_id?: string | null
+  recipient_id?: string
+}
+
 /** Loads records in their API shape. An id that it does not return is pulled as a delete. */
-type SyncSource = (database: Queryable, ids: string[], userId: string) => Promise<{ id: string }[]>
+type SyncSource = (database: Queryable, ids: string[], userId: string) => Promise<SyncedRecord[]>
 
 /** One entry for each table that the triggers migration passes to `track_changes`. */
 export const syncSources: Record<string, SyncSource> = {
