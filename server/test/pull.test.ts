@@ -95,7 +95,7 @@ test('never returns the password hash', async () => {
   expect(JSON.stringify(await pullAll(await createUser(server)))).not.toContain('argon2')
 })
 
-test("pulls a deleted id as deleted after another account has reused it", async () => {
+test('pulls a deleted id as deleted after another account has reused it', async () => {
   const [first, second] = [await createInventory(server), await createInventory(server)]
   const { id } = await first.createItem()
   await first.owner.delete(`${first.path}/items/${id}`)

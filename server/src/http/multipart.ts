@@ -23,7 +23,11 @@ export async function readUploadForm<Content extends object | string>(
       }
       content = await readFile(part.file)
       if (part.file.truncated) {
-        throw new ApiError(413, 'file_too_large', `file exceeds the limit of ${MAX_FILE_BYTES} bytes`)
+        throw new ApiError(
+          413,
+          'file_too_large',
+          `file exceeds the limit of ${MAX_FILE_BYTES} bytes`,
+        )
       }
     }
   } catch (error) {

@@ -6,6 +6,9 @@ export async function runForEach<Value>(
   const errors: unknown[] = []
   for (const value of values) await execute(value).catch((error: unknown) => errors.push(error))
   if (errors.length > 0) {
-    throw new AggregateError(errors, `execute failed for ${errors.length} of ${values.length} values`)
+    throw new AggregateError(
+      errors,
+      `execute failed for ${errors.length} of ${values.length} values`,
+    )
   }
 }

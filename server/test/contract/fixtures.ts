@@ -175,7 +175,9 @@ export const FIXTURES = {
     recordPdf(await scenario.get('owner'), (await scenario.get('report')).id),
   async unverifiedCaller(scenario) {
     const { user } = await scenario.get(getAccountName(scenario))
-    await scenario.server.query('update users set email_verified_at = null where id = $1', [user.id])
+    await scenario.server.query('update users set email_verified_at = null where id = $1', [
+      user.id,
+    ])
   },
   async subscription(scenario) {
     const { database, configuration } = scenario.server.dependencies

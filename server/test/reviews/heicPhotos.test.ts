@@ -1,6 +1,11 @@
 import { readFile, writeFile } from 'node:fs/promises'
 import { expect, test } from 'vitest'
-import { buildPhotoChange, createOwnedDraft, finaliseDraft, sendChanges } from '../support/inspections'
+import {
+  buildPhotoChange,
+  createOwnedDraft,
+  finaliseDraft,
+  sendChanges,
+} from '../support/inspections'
 import { createLink, createVisitor } from '../support/reviews'
 import { setUpTestServer } from '../support/testServer'
 

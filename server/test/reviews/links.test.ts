@@ -181,5 +181,7 @@ test.each([
   await owner.post(`/review-links/${link.id}/replies`, { body: 'Noted' })
   const { cursors } = await pullAll(owner)
   await owner.patch('/me', { display_name: 'Robin Reed' })
-  expect(selectRecords(await pullAll(owner, cursors), table)).toMatchObject([{ [field]: 'Robin Reed' }])
+  expect(selectRecords(await pullAll(owner, cursors), table)).toMatchObject([
+    { [field]: 'Robin Reed' },
+  ])
 })

@@ -66,6 +66,8 @@ export async function sendDigests({ database, configuration, clock }: Dependenci
       ),
     )
   await runForEach(recipients, (user) =>
-    runTransaction(database, (transaction) => enqueueDigest(transaction, configuration, user, today)),
+    runTransaction(database, (transaction) =>
+      enqueueDigest(transaction, configuration, user, today),
+    ),
   )
 }

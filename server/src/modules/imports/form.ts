@@ -14,7 +14,8 @@ export async function readImportForm(
   parts: AsyncIterable<Multipart>,
 ): Promise<{ bytes: Buffer; options: ImportOptions }> {
   const { content: bytes, fields: options } = await readUploadForm(parts, buffer)
-  if (typeof options.mapping === 'string') options.mapping = parseJsonText(options.mapping, 'mapping')
+  if (typeof options.mapping === 'string')
+    options.mapping = parseJsonText(options.mapping, 'mapping')
   if (!isImportOptions(options)) {
     const message = validator.errorsText(isImportOptions.errors, { dataVar: 'body' })
     throw new ApiError(400, 'validation_failed', message)

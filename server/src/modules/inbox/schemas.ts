@@ -46,21 +46,21 @@ export const HandoverPreview = defineComponent(
 export type HandoverPreview = Static<typeof HandoverPreview>
 
 const offerFields = {
-    id: Id,
-    kind: defineEnum(OFFER_KINDS),
-    status: defineEnum(OFFER_STATUSES),
-    recipient_id: Id,
-    sender_name: Type.String(),
-    sender_email: Type.String(),
-    message: allowNull(Type.String()),
-    group_name: allowNull(Type.String()),
-    properties: Type.Array(OfferedProperty),
-    preview: allowNull(HandoverPreview),
-    received_property_id: allowNull(Id),
-    created_at: Instant,
-    expires_at: Instant,
-    responded_at: allowNull(Instant),
-  }
+  id: Id,
+  kind: defineEnum(OFFER_KINDS),
+  status: defineEnum(OFFER_STATUSES),
+  recipient_id: Id,
+  sender_name: Type.String(),
+  sender_email: Type.String(),
+  message: allowNull(Type.String()),
+  group_name: allowNull(Type.String()),
+  properties: Type.Array(OfferedProperty),
+  preview: allowNull(HandoverPreview),
+  received_property_id: allowNull(Id),
+  created_at: Instant,
+  expires_at: Instant,
+  responded_at: allowNull(Instant),
+}
 
 /** An invite or a handover as its recipient sees it. `id` is the invite's or the handover's id. */
 export const Offer = defineComponent('Offer', Type.Object(offerFields))
@@ -69,10 +69,20 @@ export type Offer = Static<typeof Offer>
 /** Each offer also has its membership's or handover's fields, for the first of its `properties`. */
 export const Inbox = Type.Object({
   invites: Type.Array(
-    Type.Object({ ...offerFields, property_id: Id, invite_email: Type.String(), role: defineEnum(ROLES) }),
+    Type.Object({
+      ...offerFields,
+      property_id: Id,
+      invite_email: Type.String(),
+      role: defineEnum(ROLES),
+    }),
   ),
   handovers: Type.Array(
-    Type.Object({ ...offerFields, property_id: Id, to_email: Type.String(), scope: defineEnum(HANDOVER_SCOPES) }),
+    Type.Object({
+      ...offerFields,
+      property_id: Id,
+      to_email: Type.String(),
+      scope: defineEnum(HANDOVER_SCOPES),
+    }),
   ),
 })
 export type Inbox = Static<typeof Inbox>

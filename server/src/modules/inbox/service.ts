@@ -11,7 +11,8 @@ export async function getInbox({ database, clock }: Dependencies, user: User): P
   for (const offer of await listReceivedOffers(database, user.id)) {
     const { id, role } = getSingleRow(offer.properties)
     const entry = { ...offer, status: getOfferStatus(offer, now), property_id: id }
-    if (offer.preview) inbox.handovers.push({ ...entry, to_email: user.email, scope: offer.preview.scope })
+    if (offer.preview)
+      inbox.handovers.push({ ...entry, to_email: user.email, scope: offer.preview.scope })
     else inbox.invites.push({ ...entry, invite_email: user.email, role })
   }
   return inbox

@@ -50,7 +50,13 @@ async function listAppliedWriteIds(
   const rows = await transaction
     .select({ key: idempotencyKeys.key })
     .from(idempotencyKeys)
-    .where(and(eq(idempotencyKeys.user_id, user.id), eq(idempotencyKeys.operation, OPERATION), inArray(idempotencyKeys.key, writeIds)))
+    .where(
+      and(
+        eq(idempotencyKeys.user_id, user.id),
+        eq(idempotencyKeys.operation, OPERATION),
+        inArray(idempotencyKeys.key, writeIds),
+      ),
+    )
   return new Set(rows.map(({ key }) => key))
 }
 

@@ -12,13 +12,7 @@ import type { WriteContext } from '@/modules/writes/transaction'
 import { authoriseInspectionWrite } from './access'
 import { listLinkedItemIds, NO_CONTENT, saveContent, unlinkUnknownItems } from './contentRepository'
 import { Snapshot as SnapshotSchema } from './contentSchemas'
-import {
-  haveEqualValues,
-  loadDraft,
-  loadEditTarget,
-  saveDraft,
-  toSignedDraft,
-} from './drafts'
+import { haveEqualValues, loadDraft, loadEditTarget, saveDraft, toSignedDraft } from './drafts'
 import { mergeEdits } from './merge'
 import {
   addFileReferences,
@@ -80,7 +74,6 @@ async function validateSnapshot(
   for (const photo of snapshot.photos) assertPhotoFile(photo, readableFiles)
   return [...readableFiles.keys()]
 }
-
 
 async function recordSnapshot(
   context: WriteContext,
@@ -148,4 +141,3 @@ export async function finaliseInspection(
   if (!isRepeat) await keepSecondSnapshot(context, inspection, submission)
   return inspection
 }
-

@@ -135,6 +135,9 @@ export async function deleteUnsignedFileReferences(
   await database
     .delete(inspectionFiles)
     .where(
-      and(eq(inspectionFiles.is_signed, false), inArray(inspectionFiles.inspection_id, inspectionIds)),
+      and(
+        eq(inspectionFiles.is_signed, false),
+        inArray(inspectionFiles.inspection_id, inspectionIds),
+      ),
     )
 }

@@ -100,7 +100,10 @@ export async function republishShareableLinks(
 
 /** Rewrites the links and replies that carry the user's name, so that members pull the new one. */
 export async function republishReviewsBy(transaction: Queryable, userId: string): Promise<void> {
-  await transaction.update(reviewLinks).set({ sent_by: userId }).where(eq(reviewLinks.sent_by, userId))
+  await transaction
+    .update(reviewLinks)
+    .set({ sent_by: userId })
+    .where(eq(reviewLinks.sent_by, userId))
   await transaction
     .update(reviewComments)
     .set({ author_id: userId })

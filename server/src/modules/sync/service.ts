@@ -64,7 +64,12 @@ async function readPage(
   const newPropertyIds = scopes
     .map(({ id }) => id)
     .filter((id) => id !== userId && requestCursors[id] === undefined)
-  const changes = await loadRecords(transaction, groupIdsByTable(pageRows, newPropertyIds), userId, cursors)
+  const changes = await loadRecords(
+    transaction,
+    groupIdsByTable(pageRows, newPropertyIds),
+    userId,
+    cursors,
+  )
   return { changes, cursors, has_more: rows.length > PULL_PAGE_SIZE, epoch }
 }
 

@@ -154,7 +154,11 @@ export const inspectionRequests = {
     },
   },
   revokeReviewLink: { access: EDITORS, params: REVIEW_LINK },
-  createReviewReply: { access: EDITORS, params: REVIEW_LINK, body: { id: '{new.reply}', ...COMMENT } },
+  createReviewReply: {
+    access: EDITORS,
+    params: REVIEW_LINK,
+    body: { id: '{new.reply}', ...COMMENT },
+  },
 
   getReviewPage: { access: ANYONE, params: TOKEN },
   getReviewPhotoPage: { access: ANYONE, params: { ...TOKEN, id: '{report.photo_id}' } },

@@ -73,9 +73,16 @@ function buildUpdate(fixture, fields) {
 
 export const inventoryRequests = {
   listProperties: { access: SIGNED_IN, query: PAGE },
-  createProperty: { access: SIGNED_IN, body: { ...getCreateFields('property'), ...PROPERTY_FIELDS } },
+  createProperty: {
+    access: SIGNED_IN,
+    body: { ...getCreateFields('property'), ...PROPERTY_FIELDS },
+  },
   getProperty: { access: MEMBERS, params: PROPERTY },
-  updateProperty: { access: MANAGERS, params: PROPERTY, body: { ...EDIT_TIME, ...PROPERTY_FIELDS } },
+  updateProperty: {
+    access: MANAGERS,
+    params: PROPERTY,
+    body: { ...EDIT_TIME, ...PROPERTY_FIELDS },
+  },
   deleteProperty: { access: OWNER, params: PROPERTY },
   setPropertyPreference: {
     access: MEMBERS,
