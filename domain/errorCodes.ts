@@ -13,6 +13,7 @@ export const ERROR_CODES = [
   'not_found',
   'conflict',
   'stale_write',
+  'epoch_changed',
   'invalid_reference',
   'already_member',
   'already_invited',

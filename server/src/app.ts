@@ -6,6 +6,7 @@ import type { Configuration } from '@/configuration'
 import type { Dependencies } from '@/dependencies'
 import { registerRoutes } from '@/modules/routes'
 import { authenticationPlugin } from '@/plugins/authentication'
+import { epochPlugin } from '@/plugins/epoch'
 import { errorsPlugin, sendError } from '@/plugins/errors'
 import { createLoggerOptions } from '@/plugins/logging'
 import { openApiPlugin } from '@/plugins/openApi'
@@ -40,6 +41,7 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
   await app.register(validationPlugin)
   await app.register(openApiPlugin)
   await app.register(authenticationPlugin)
+  await app.register(epochPlugin)
   await registerRoutes(app)
   return app
 }

@@ -38,6 +38,13 @@ test('accepts a repeated upload with the same id', async () => {
   expect(await user.upload(bytes, { id })).toMatchObject({ status: 201, body: { storage_key: id } })
 })
 
+test('lets a second user refer to a file after uploading the same bytes', async () => {
+  const [bytes, id] = [await createJpeg(), randomUUID()]
+  await uploadAsNewUser(bytes, { id })
+  const { user } = await uploadAsNewUser(bytes, { id })
+  expect((await createProperty(user, { cover_key: id })).cover_key).toBe(id)
+})
+
 test('refuses different content under an existing id', async () => {
   const { user, body } = await uploadAsNewUser(await createJpeg())
   const otherBytes = await createJpeg({ background: 'red' })

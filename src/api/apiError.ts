@@ -13,6 +13,7 @@ export class ApiError extends AppError {
 
   /** The server rejected the request itself, so repeating it cannot help. */
   get isRefusal(): boolean {
+    if (this.code === 'epoch_changed') return false
     return this.status >= 400 && this.status < 500 && ![401, 408, 429].includes(this.status)
   }
 }

@@ -6,6 +6,7 @@ import { purgeAccounts } from '@/modules/accounts/purge'
 import { cleanUpFiles } from '@/modules/files/cleanUp'
 import { expireOffers } from '@/modules/inbox/offers'
 import { releaseDeletedPhotos } from '@/modules/inspections/service'
+import { deleteExpiredIdempotencyKeys } from '@/modules/writes/cleanUp'
 import { deleteExpiredRateLimits } from '@/security/rateLimit'
 
 interface DailyJob {
@@ -23,5 +24,6 @@ export const dailyJobs: Record<string, DailyJob> = {
   delete_expired_codes: { hour: 3, run: deleteExpiredCodes },
   release_deleted_photos: { hour: 2, run: releaseDeletedPhotos },
   clean_up_files: { hour: 3, run: cleanUpFiles },
+  delete_expired_idempotency_keys: { hour: 3, run: deleteExpiredIdempotencyKeys },
   delete_expired_rate_limits: { hour: 3, run: deleteExpiredRateLimits },
 }

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto'
+import { createHash, randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { createMember, pullAll, selectRecords, uploadPhoto } from '../support/clients'
 import {
@@ -210,4 +210,16 @@ test('does not record a PDF that was printed from another snapshot', async () =>
   const { storage_key } = (await owner.upload(PDF_BYTES)).body
   const request = { storage_key, content_hash: '0'.repeat(64) }
   expect((await owner.post(`/inspections/${id}/pdf`, request)).body.pdf_key).toBeNull()
+})
+
+test('records a signed report whose draft was deleted', async () => {
+  const { owner, property, id, snapshot } = await createSignedDraft()
+  await owner.delete(`/properties/${property.id}/inspections/${id}`)
+  expect((await sendSnapshot(owner, snapshot)).body).toMatchObject({ id, status: 'final' })
+})
+
+test('does not create an inspection from the snapshot of a viewer', async () => {
+  const { property, snapshot } = await createSignedDraft()
+  const viewer = await createMember(server, property.id, 'viewer')
+  expect((await sendSnapshot(viewer, { ...snapshot, id: randomUUID() })).status).toBe(403)
 })

@@ -21,6 +21,7 @@ export const errors = {
   not_found: 'It was deleted, or it is no longer shared with you.',
   conflict: 'That clashes with something that is already saved.',
   stale_write: 'Someone changed this after you did.',
+  epoch_changed: 'The server was restored from a backup. Sync, then try again.',
   invalid_reference: 'Something it refers to has been deleted.',
   already_member: 'This person is already a member.',
   already_invited: 'This person has already been invited.',

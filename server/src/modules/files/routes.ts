@@ -40,8 +40,14 @@ export const fileRoutes: FastifyPluginAsyncTypebox = async (app) => {
       },
     },
     async (request, reply) => {
-      const file = await storeUpload(app.dependencies, request.user.id, request.parts())
-      return reply.status(201).send({ ...file, storage_key: file.id })
+      try {
+        const file = await storeUpload(app.dependencies, request.user.id, request.parts())
+        return reply.status(201).send({ ...file, storage_key: file.id })
+      } finally {
+        // After a failed disk write the parser stops reading. The client would block on the rest of
+        // its body, and so would the next request on the connection.
+        request.raw.unpipe().resume()
+      }
     },
   )
 

@@ -8,7 +8,6 @@ import { eq } from 'drizzle-orm'
 import { fileTypeFromFile } from 'file-type'
 import Value from 'typebox/value'
 import { ALLOWED_MIME_TYPES, toAllowedMimeType } from '@domain/limits'
-import { getSingleRow } from '@/database/queries'
 import type { Dependencies } from '@/dependencies'
 import { ApiError } from '@/http/apiError'
 import { readUploadForm } from '@/http/multipart'
@@ -66,16 +65,17 @@ export async function storeUpload(
     const content = await readParts(parts, temporaryPath)
     const mime = await detectMime(temporaryPath)
     return await database.transaction(async (transaction) => {
-      await transaction
+      // A repeat proves that the caller has the bytes, and so may refer to them again.
+      const [file] = await transaction
         .insert(files)
         .values({ ...content, mime, uploaded_by: userId, created_at: clock.now().toISOString() })
-        .onConflictDoNothing()
-      const file = getSingleRow(
-        await transaction.select().from(files).where(eq(files.id, content.id)).for('key share'),
-      )
-      if (file.sha256 !== content.sha256) {
-        throw new ApiError(409, 'conflict', `id ${content.id} belongs to a different file`)
-      }
+        .onConflictDoUpdate({
+          target: files.id,
+          set: { uploaded_by: userId, unreferenced_since: null },
+          setWhere: eq(files.sha256, content.sha256),
+        })
+        .returning()
+      if (!file) throw new ApiError(409, 'conflict', `id ${content.id} belongs to a different file`)
       // The bytes move before the commit, so that a row never exists without its content.
       await storage.commit(temporaryPath, storage.getPath(file.id))
       return file

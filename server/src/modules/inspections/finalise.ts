@@ -16,12 +16,14 @@ import { haveEqualValues, loadDraft, loadEditTarget, saveDraft, toSignedDraft } 
 import { mergeEdits } from './merge'
 import {
   addFileReferences,
+  findInspection,
   findSnapshotByHash,
   getSnapshotRow,
   insertSnapshot,
   updateInspectionRow,
 } from './repository'
 import type { FinaliseRequest, InspectionSnapshot } from './schemas'
+import { createInspection } from './service'
 import type { InspectionRow } from './tables'
 import {
   assertConsistentContent,
@@ -123,11 +125,24 @@ async function keepSecondSnapshot(
   await addFileReferences(transaction, correction, storageKeys, { isSigned: false })
 }
 
+/** A signed report outlives its draft, which a colleague or a restore from backup can remove. */
+async function ensureInspection(context: WriteContext, id: string, content: string): Promise<void> {
+  if (await findInspection(context.transaction, id)) return
+  const snapshot = parseSnapshotText(content)
+  await createInspection(context, snapshot.property.id, {
+    ...pickDetails(snapshot),
+    id,
+    baseline_id: snapshot.baseline?.id,
+    supersedes_id: snapshot.supersedes_id,
+  })
+}
+
 export async function finaliseInspection(
   context: WriteContext,
   id: string,
   { signed_name, snapshot: content }: FinaliseRequest,
 ): Promise<InspectionRow> {
+  await ensureInspection(context, id, content)
   const inspection = await authoriseInspectionWrite(context, id)
   const { property_id } = inspection
   const snapshot = parseSnapshotText(content)

@@ -17,6 +17,7 @@ import {
 import { findOffer, lockOffer, updateOfferRow } from '@/modules/inbox/repository'
 import type { OfferedProperty, OfferResult } from '@/modules/inbox/schemas'
 import { listPropertiesByIds } from '@/modules/properties/repository'
+import { clampEditTime } from '@/modules/writes/editTime'
 import type { WriteContext } from '@/modules/writes/transaction'
 import { authoriseWrites } from './access'
 import {
@@ -97,7 +98,7 @@ export async function createInvite(
       status: 'invited',
       invited_by: user.id,
       created_at: now,
-      updated_at: now,
+      updated_at: clampEditTime(request.updated_at, now),
     })),
   )
   return { id, memberships: await listMembershipsByEmail(transaction, propertyIds, email) }

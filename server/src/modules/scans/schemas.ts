@@ -11,6 +11,7 @@ import {
   defineEnum,
   Id,
   Instant,
+  updateFields,
 } from '@/http/schemas'
 import { DocumentCreate } from '@/modules/documents/schemas'
 import { ItemCreate } from '@/modules/items/schemas'
@@ -80,6 +81,7 @@ export type ExtractionResult = Static<typeof ExtractionResult>
 
 /** Every item is linked to the document. `link_id` names that link. */
 export const ScanConfirmation = Type.Object({
+  ...updateFields,
   property_id: Id,
   document: Type.Pick(DocumentCreate, ['id', 'title']),
   items: Type.Array(Type.Object({ ...ItemCreate.properties, link_id: Type.Optional(Id) }), {

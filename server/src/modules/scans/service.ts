@@ -42,7 +42,7 @@ export async function createScan(
 export async function confirmScan(
   context: WriteContext,
   id: string,
-  { property_id: propertyId, document, items }: ScanConfirmation,
+  { property_id: propertyId, document, items, updated_at }: ScanConfirmation,
 ): Promise<Scan> {
   const { transaction, user, now } = context
   await lockScopes(transaction, [user.id, propertyId])
@@ -54,11 +54,12 @@ export async function confirmScan(
 
   const links = []
   for (const { link_id: linkId, ...fields } of items) {
-    const item = await createItem(context, propertyId, fields)
+    const item = await createItem(context, propertyId, { updated_at, ...fields })
     links.push({ id: linkId, item_id: item.id })
   }
   const receipt = await createDocument(context, propertyId, {
     ...document,
+    updated_at,
     kind: 'receipt',
     storage_key: scan.storage_key,
     links,
