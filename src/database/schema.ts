@@ -46,6 +46,11 @@ export const schema = appSchema({
       name: 'uploads',
       columns: [...defineColumns('string', ['mime']), ...defineColumns('number', ['saved_time'])],
     }),
+    // What the device had before the server was restored from a backup.
+    tableSchema({
+      name: 'recovery_records',
+      columns: defineColumns('string', ['table_name', 'record_id', 'record', 'status']),
+    }),
     tableSchema({ name: 'sync_state', columns: defineColumns('string', ['value']) }),
   ],
 })

@@ -13,6 +13,7 @@ export function deriveDependencies(write: Write): WriteDependencies {
     referencedIds: extractIds(`${write.path} ${JSON.stringify(write.body)}`),
     barrierIds: write.barrierId ? [write.barrierId] : listIds('delete'),
     isBatched: write.isBatched ?? false,
+    isSelfContained: write.isSelfContained ?? false,
   }
 }
 
@@ -32,9 +33,9 @@ export function findDependants<Summary extends WriteSummary>(
   const missingIds = new Set<string>()
   const dependants: Summary[] = []
   for (const write of writes) {
-    const { changedIds, createdIds, referencedIds } = write.dependencies
+    const { changedIds, createdIds, referencedIds, isSelfContained } = write.dependencies
     const isDependant =
-      write.status !== 'sent' && containsAny(missingIds, [...changedIds, ...referencedIds])
+      write.status !== 'sent' && !isSelfContained && containsAny(missingIds, [...changedIds, ...referencedIds])
     if (isRoot(write) || isDependant) addAll(missingIds, createdIds)
     if (!isRoot(write) && isDependant) dependants.push(write)
   }

@@ -12,6 +12,8 @@ export interface SyncStatus {
   isSyncing: boolean
   /** Why the last run stopped early, or null after a complete one. */
   errorCode: AppErrorCode | null
+  /** Why the last upload failed. It outlasts a complete run, since uploads wait for their backoff. */
+  uploadErrorCode: AppErrorCode | null
 }
 
 export function selectIsOffline({ isConnected, errorCode }: SyncStatus): boolean {
@@ -24,6 +26,7 @@ export class SyncEngine {
     isConnected: true,
     isSyncing: false,
     errorCode: null,
+    uploadErrorCode: null,
   }))
   private readonly context: SyncContext
   private isStopped = false
@@ -49,7 +52,12 @@ export class SyncEngine {
 
   private readonly synchroniseFiles = coalesceCalls(async () => {
     try {
-      while ((await uploadFiles(this.context)) > 0) await this.synchroniseRecords()
+      for (;;) {
+        const { uploadedCount, errorCode } = await uploadFiles(this.context)
+        if (errorCode || uploadedCount > 0) this.status.setState({ uploadErrorCode: errorCode })
+        if (uploadedCount === 0) return
+        await this.synchroniseRecords()
+      }
     } catch (error) {
       this.recordError(error)
     }

@@ -3,10 +3,12 @@ import pLimit from 'p-limit'
 import { MAX_FILE_BYTES, toAllowedMimeType, type AllowedMimeType } from '@domain/limits'
 import type { ApiClient } from '@/api/client'
 import type { LocalDatabase } from '@/database/localDatabase'
+import type { WriteBatch } from '@/database/writeBatch'
 import { AppError } from '@/lib/appError'
 import { createId } from '@/lib/ids'
 import type { FileSystem } from '@/platform/types'
 import { listUnsentSummaries } from './outboxRows'
+import type { WriteSummary } from './writes'
 
 const DOWNLOAD_CONCURRENCY = 4
 const SIGNATURE_BYTE_COUNT = 64
@@ -30,11 +32,13 @@ export function assertFileSize(sizeBytes: number | null): void {
   }
 }
 
+function findMimeType(bytes: Uint8Array): AllowedMimeType | undefined {
+  return filetypemime(bytes.subarray(0, SIGNATURE_BYTE_COUNT)).map(toAllowedMimeType).find(Boolean)
+}
+
 export function detectMimeType(bytes: Uint8Array): AllowedMimeType {
-  const candidates = filetypemime(bytes.subarray(0, SIGNATURE_BYTE_COUNT))
-  const mime = candidates.map(toAllowedMimeType).find(Boolean)
-  if (!mime)
-    throw new AppError('unsupported_file_type', `File content is [${candidates.join(', ')}]`)
+  const mime = findMimeType(bytes)
+  if (!mime) throw new AppError('unsupported_file_type', 'The file is neither an image nor a PDF')
   return mime
 }
 
@@ -99,6 +103,17 @@ export class FileStore {
     await this.database.write((batch) => batch.deleteRows('uploads', [storageKey]))
   }
 
+  /** Uploads again each file on the device that `writes` refer to, for a server that lost it. */
+  async requeueUploads(batch: WriteBatch, writes: WriteSummary[]): Promise<void> {
+    const referencedIds = new Set(writes.flatMap(({ dependencies }) => dependencies.referencedIds))
+    const storedKeys = await this.fileSystem.listNames(`${this.directory}/original`)
+    for (const id of storedKeys.filter((key) => referencedIds.has(key))) {
+      const bytes = await this.fileSystem.readBytes(await this.requireUri(id, 'original'))
+      const saved_time = this.api.getServerTime()
+      batch.putRows('uploads', [{ id, mime: detectMimeType(bytes), saved_time }])
+    }
+  }
+
   /** Removes the files with these keys, except those that an unsent write refers to. */
   async removeCopies(storageKeys: ReadonlySet<string>): Promise<void> {
     const writes = await listUnsentSummaries(this.database)
@@ -142,7 +157,8 @@ export class FileStore {
     const temporaryUri = await this.api.download(apiPath, storageKey)
     try {
       // A Wi-Fi sign-in page answers 200 with HTML, which must not be kept as the file.
-      detectMimeType(await this.fileSystem.readBytes(temporaryUri))
+      if (!findMimeType(await this.fileSystem.readBytes(temporaryUri)))
+        throw new AppError('unreachable', `${apiPath} answered with neither an image nor a PDF`)
       await this.fileSystem.copyToDocuments(temporaryUri, this.getPath(storageKey, variant))
     } finally {
       await this.fileSystem.removeTemporary(temporaryUri)

@@ -37,6 +37,24 @@ async function loadLocalRecords(
   return states
 }
 
+function toQueuedWrite(write: Write, sequence: number, editTime: string): QueuedWrite {
+  return {
+    id: createId(),
+    sequence,
+    status: 'pending',
+    description: write.description,
+    method: write.method,
+    path: write.path,
+    body: { ...write.body },
+    changes: write.changes,
+    dependencies: deriveDependencies(write),
+    edit_time: editTime,
+    attempt_count: 0,
+    server_error_count: 0,
+    error_code: null,
+  }
+}
+
 /** The queue of writes that the server has not confirmed. Every change of a record starts here. */
 export class Outbox {
   /** Called after the user's action has made a write ready to send. */
@@ -58,32 +76,40 @@ export class Outbox {
 
       let sequence = await getLastSequence(this.database)
       const queuedWrites = writes.map((write): QueuedWrite => {
-        const editTime = this.getEditTime(write.changes, states)
+        const editTime = write.editTime ?? this.getEditTime(write.changes, states)
         for (const change of write.changes) {
           const key = getRecordKey(change)
           const record = applyChange(states.get(key)?.record ?? null, change, editTime)
           states.set(key, { table: change.table, id: change.id, record })
         }
-        return {
-          id: createId(),
-          sequence: ++sequence,
-          status: 'pending',
-          description: write.description,
-          method: write.method,
-          path: write.path,
-          body: { ...write.body },
-          changes: write.changes,
-          dependencies: deriveDependencies(write),
-          edit_time: editTime,
-          attempt_count: 0,
-          server_error_count: 0,
-          error_code: null,
-        }
+        return toQueuedWrite(write, ++sequence, editTime)
       })
       storeRecords(batch, states.values())
       putWrites(batch, await this.mergeWithLastWrite(queuedWrites))
     })
     this.onQueued()
+  }
+
+  /** Queues `writes` in `batch`, ahead of every write in the outbox, and resolves to their rows. */
+  async prependWrites(batch: WriteBatch, writes: Write[]): Promise<QueuedWrite[]> {
+    const states = await loadLocalRecords(
+      this.database,
+      writes.flatMap(({ changes }) => changes),
+    )
+    await this.retainServerVersions(batch, states)
+    const laterWrites = await listWrites(this.database)
+    const firstSequence = (laterWrites[0]?.sequence ?? 0) - writes.length
+    const queuedWrites = writes.map((write, index) =>
+      toQueuedWrite(
+        write,
+        firstSequence + index,
+        write.editTime ?? this.getEditTime(write.changes, states),
+      ),
+    )
+    putWrites(batch, queuedWrites)
+    const serverRecords = new Map([...states, ...(await loadServerRecords(this.database))])
+    rebuildRecords(batch, serverRecords, [...queuedWrites, ...laterWrites])
+    return queuedWrites
   }
 
   /** Undoes the writes' changes and keeps them for the Sync screen. */
@@ -96,11 +122,15 @@ export class Outbox {
     )
   }
 
-  async applyAgain(writeId: string): Promise<void> {
-    await this.replaceWrites((writes) => {
-      const lastSequence = writes.at(-1)?.sequence ?? 0
+  /** A refused edit becomes the newest one. A create stays ahead of the writes that need it. */
+  async applyAgain(...writeIds: string[]): Promise<void> {
+    const selectedIds = new Set(writeIds)
+    await this.replaceWrites(async (writes) => {
+      const changes = writes.filter(({ id }) => selectedIds.has(id)).flatMap((write) => write.changes)
+      const editTime = this.getEditTime(changes, await loadLocalRecords(this.database, changes))
+      let sequence = writes.at(-1)?.sequence ?? 0
       return writes.map((write) => {
-        if (write.id !== writeId) return write
+        if (!selectedIds.has(write.id)) return write
         const resetWrite: QueuedWrite = {
           ...write,
           status: 'pending',
@@ -108,30 +138,41 @@ export class Outbox {
           error_code: null,
         }
         // A failed write may have been applied, so it keeps its idempotency key.
-        if (write.status === 'failed') return resetWrite
+        if (write.status !== 'refused') return resetWrite
         if (write.dependencies.createdIds.length > 0) return { ...resetWrite, id: createId() }
-        const editTime = new Date(this.getServerTime()).toISOString()
-        return { ...resetWrite, id: createId(), sequence: lastSequence + 1, edit_time: editTime }
+        return { ...resetWrite, id: createId(), sequence: ++sequence, edit_time: editTime }
       })
     })
     this.onQueued()
   }
 
-  /** Also discards the writes that depend on it. */
-  async discard(writeId: string): Promise<void> {
+  /** Also discards the writes that depend on them. */
+  async discard(...writeIds: string[]): Promise<void> {
+    const selectedIds = new Set(writeIds)
     await this.replaceWrites((writes) => {
-      const dependants = new Set(findDependants(writes, ({ id }) => id === writeId))
-      return writes.filter((write) => write.id !== writeId && !dependants.has(write))
+      const dependants = new Set(findDependants(writes, ({ id }) => selectedIds.has(id)))
+      return writes.filter((write) => !selectedIds.has(write.id) && !dependants.has(write))
     })
     this.onQueued()
   }
 
-  private replaceWrites(transform: (writes: QueuedWrite[]) => QueuedWrite[]): Promise<void> {
+  /** `transform` returns the same object for a write that it leaves unchanged. */
+  private replaceWrites(
+    transform: (writes: QueuedWrite[]) => QueuedWrite[] | Promise<QueuedWrite[]>,
+  ): Promise<void> {
     return this.database.write(async (batch) => {
-      const writes = transform(await listWrites(this.database))
+      const storedWrites = await listWrites(this.database)
+      const writes = await transform(storedWrites)
       writes.sort((first, second) => first.sequence - second.sequence)
-      batch.execute('outbox', 'delete from outbox')
-      putWrites(batch, writes)
+      const [storedSet, retainedSet] = [new Set(storedWrites), new Set(writes)]
+      batch.deleteRows(
+        'outbox',
+        storedWrites.filter((write) => !retainedSet.has(write)).map(({ id }) => id),
+      )
+      putWrites(
+        batch,
+        writes.filter((write) => !storedSet.has(write)),
+      )
       rebuildRecords(batch, await loadServerRecords(this.database), writes)
     })
   }

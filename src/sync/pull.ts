@@ -14,6 +14,7 @@ import {
   type RecordState,
   type RecordStates,
 } from './overlay'
+import { compareWithCopies, startRecovery } from './recovery'
 import { loadSyncState, storeSyncState, type SyncState } from './syncState'
 
 type Page = Omit<Schemas['PullResponse'], 'changes'> & {
@@ -44,7 +45,7 @@ async function purgeScopes(
 async function applyRecords(
   database: DatabaseReader,
   batch: WriteBatch,
-  page: Page,
+  changes: RecordState[],
   lostScopeIds: string[],
   confirmedWriteIds: Set<string>,
 ): Promise<void> {
@@ -57,8 +58,7 @@ async function applyRecords(
     if (scopeId && lostScopeIds.includes(scopeId))
       outdatedRecords.set(key, { ...state, record: null })
   }
-  for (const { table, id, record } of page.changes) {
-    if (!isTableName(table)) continue
+  for (const { table, id, record } of changes) {
     const key = getRecordKey({ table, id })
     if (serverRecords.has(key)) outdatedRecords.set(key, { table, id, record })
     else plainRecords.push({ table, id, record })
@@ -91,12 +91,15 @@ async function applyPage(
 ): Promise<void> {
   const { api, database, files } = context
   const lostScopeIds = Object.keys(state.cursors).filter((id) => !(id in page.cursors))
+  // A newer server can have tables that this version of the app lacks.
+  const changes = page.changes.filter((change): change is RecordState => isTableName(change.table))
   const purgedIds = await database.write(async (batch) => {
     const ids = await purgeScopes(database, batch, lostScopeIds)
+    const deletes = await compareWithCopies(database, batch, changes, !page.has_more)
     await applyRecords(
       database,
       batch,
-      page,
+      [...changes, ...deletes],
       lostScopeIds,
       page.has_more ? new Set() : sentWriteIds,
     )
@@ -125,6 +128,10 @@ export async function pullChanges(context: SyncContext): Promise<void> {
       epoch: state.epoch,
     })
     if (context.isStopped()) return
+    if (state.epoch && state.epoch !== page.epoch) {
+      await startRecovery(context, state, page.epoch)
+      return pullChanges(context)
+    }
     await applyPage(context, state, page, sentWriteIds)
     hasMore = page.has_more
   }

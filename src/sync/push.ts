@@ -1,12 +1,13 @@
 import { ApiError } from '@/api/apiError'
-import type { ApiClient } from '@/api/client'
 import type { AppErrorCode } from '@/lib/appError'
 import type { SyncContext } from './context'
 import { selectNextWrites } from './dependencies'
+import { countServerError } from './failures'
 import { listUnsentSummaries, listWritesByIds } from './outboxRows'
+import { findHeldIds } from './recovery'
+import { loadSyncState } from './syncState'
 import type { QueuedWrite } from './writes'
 
-const MAX_SERVER_ERROR_COUNT = 5
 const MAX_FAILURES_PER_RUN = 3
 
 interface BatchResponse {
@@ -20,8 +21,10 @@ function claimNextWrites(
 ): Promise<QueuedWrite[]> {
   return database.write(async (batch) => {
     for (const id of await files.listPendingKeys()) uploadIds.add(id)
-    const summaries = selectNextWrites(await listUnsentSummaries(database), uploadIds, (id) =>
-      backoff.isDeferred(id),
+    const unsentWrites = await listUnsentSummaries(database)
+    const heldIds = await findHeldIds(database, unsentWrites)
+    const summaries = selectNextWrites(unsentWrites, uploadIds, (id) =>
+      heldIds.has(id) || backoff.isDeferred(id),
     )
     const writes = await listWritesByIds(
       database,
@@ -36,11 +39,13 @@ function claimNextWrites(
 
 /** Resolves to the error of each refused write. */
 async function sendWrites(
-  api: ApiClient,
+  { api, database }: SyncContext,
   writes: QueuedWrite[],
   firstWrite: QueuedWrite,
 ): Promise<BatchResponse['results']> {
   const { id, method, path, body, edit_time, dependencies } = firstWrite
+  const { epoch } = await loadSyncState(database)
+  const headers: Record<string, string> = epoch ? { 'Lintel-Epoch': epoch } : {}
   try {
     if (dependencies.isBatched) {
       const changes = writes.map((write) => ({
@@ -48,10 +53,10 @@ async function sendWrites(
         write_id: write.id,
         updated_at: write.edit_time,
       }))
-      return (await api.request<BatchResponse>(method, path, { changes })).results
+      return (await api.request<BatchResponse>(method, path, { changes }, headers)).results
     }
     const requestBody = method === 'DELETE' ? undefined : { ...body, updated_at: edit_time }
-    await api.request(method, path, requestBody, { 'Idempotency-Key': id })
+    await api.request(method, path, requestBody, { ...headers, 'Idempotency-Key': id })
     return [{ write_id: id, error: null }]
   } catch (error) {
     if (!(error instanceof ApiError && error.isRefusal)) throw error
@@ -79,25 +84,6 @@ async function recordResults(
   onRefusal(firstErrorCode)
 }
 
-function recordFailure(
-  { database, backoff }: SyncContext,
-  writes: QueuedWrite[],
-  error: ApiError,
-): Promise<void> {
-  return database.write((batch) => {
-    for (const write of writes) {
-      backoff.recordFailure(write.id, error.details.retryAfterMs)
-      if (error.status !== 500) continue
-      const errorCount = write.server_error_count + 1
-      batch.updateRows('outbox', [write.id], {
-        server_error_count: errorCount,
-        error_code: error.code,
-        status: errorCount >= MAX_SERVER_ERROR_COUNT ? 'failed' : 'pending',
-      })
-    }
-  })
-}
-
 /** Sends every write that is ready. Throws when the server cannot be used at all. */
 export async function pushWrites(context: SyncContext): Promise<void> {
   // Uploads that finish during this run stay in the set, so their rows leave in one later batch.
@@ -109,11 +95,14 @@ export async function pushWrites(context: SyncContext): Promise<void> {
     const [firstWrite] = writes
     if (!firstWrite) return
     try {
-      await recordResults(context, writes, await sendWrites(context.api, writes, firstWrite))
+      await recordResults(context, writes, await sendWrites(context, writes, firstWrite))
     } catch (error) {
       if (!(error instanceof ApiError) || error.code === 'unreachable' || error.status === 401)
         throw error
-      await recordFailure(context, writes, error)
+      // The pull that follows starts the recovery.
+      if (error.code === 'epoch_changed') return
+      for (const { id } of writes) context.backoff.recordFailure(id, error.details.retryAfterMs)
+      await countServerError(context, writes, error)
       failureCount++
     }
   }

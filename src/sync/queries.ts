@@ -1,4 +1,5 @@
 import type { DatabaseReader } from '@/database/reader'
+import { IS_OFFERED } from './recovery'
 
 export interface UnsentCounts {
   /** Writes that will be sent without the user's help. */
@@ -6,14 +7,17 @@ export interface UnsentCounts {
   /** Refused and failed writes. */
   problemCount: number
   photoCount: number
+  /** Records that the server lost in a restore from backup, and that this device still has. */
+  copyCount: number
 }
 
 export async function countUnsent(database: DatabaseReader): Promise<UnsentCounts> {
   const [counts] = await database.query<UnsentCounts>(`select
     (select count(*) from outbox where status = 'pending') as waitingCount,
     (select count(*) from outbox where status in ('refused', 'failed')) as problemCount,
+    (select count(*) from recovery_records where ${IS_OFFERED}) as copyCount,
     (select count(*) from uploads where mime like 'image/%') as photoCount`)
-  return counts ?? { waitingCount: 0, problemCount: 0, photoCount: 0 }
+  return counts ?? { waitingCount: 0, problemCount: 0, photoCount: 0, copyCount: 0 }
 }
 
 /** The ids of one table's records that have a change which the server has not accepted yet. */

@@ -22,6 +22,10 @@ export interface Write {
    * A delete is such a barrier for its records without this.
    */
   barrierId?: string
+  /** It can succeed without the creates that it names, so it is never held or discarded with one. */
+  isSelfContained?: boolean
+  /** When the edit was made, if not now. */
+  editTime?: string
 }
 
 export interface WriteDependencies {
@@ -30,6 +34,7 @@ export interface WriteDependencies {
   referencedIds: string[]
   barrierIds: string[]
   isBatched: boolean
+  isSelfContained: boolean
 }
 
 /**

@@ -6,8 +6,8 @@ import { countUnsent } from '@/sync/queries'
 
 /** The number of changes that a sign-out would discard. */
 export async function countUnsentChanges(database: DatabaseReader): Promise<number> {
-  const { waitingCount, problemCount } = await countUnsent(database)
-  return waitingCount + problemCount
+  const { waitingCount, problemCount, copyCount } = await countUnsent(database)
+  return waitingCount + problemCount + copyCount
 }
 
 function confirmSignOut(unsentCount: number): Promise<boolean> {

@@ -12,7 +12,7 @@ import {
 } from '@/sync/writes'
 import { findLabelByName, listEditableItemIds, type Label, type LabelTable } from './queries'
 
-const LABEL_PATHS: Record<LabelTable, string> = {
+export const LABEL_PATHS: Record<LabelTable, string> = {
   categories: '/categories',
   brands: '/brands',
   property_groups: '/groups',

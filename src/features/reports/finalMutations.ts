@@ -55,6 +55,7 @@ export async function finaliseReport(
     body: { signed_name, snapshot: content },
     changes: isAlreadyFinal ? [] : changes,
     barrierId: id,
+    isSelfContained: true,
   })
   return { content, content_hash }
 }

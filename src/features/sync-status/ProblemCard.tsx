@@ -7,9 +7,10 @@ import { formatDateTime } from '@/lib/dates'
 import { usePlatform } from '@/platform/context'
 import { useAccount } from '@/session'
 import { useTheme } from '@/theme'
-import { exportProblem } from './exportProblem'
+import { exportProblem } from './exports'
+import { applyAgain } from './mutations'
 import type { Problem } from './queries'
-import { listWriteValues } from './writeValues'
+import { findSignedText, listWriteValues } from './writeValues'
 
 const VISIBLE_VALUE_COUNT = 8
 
@@ -29,18 +30,20 @@ export function ProblemCard({ problem }: { problem: Problem }): ReactElement {
   const { tw } = useTheme()
   const account = useAccount()
   const platform = usePlatform()
-  const { write, dependants } = problem
+  const { writes, dependants } = problem
+  const [write] = writes
+  const isSigned = findSignedText(write) !== undefined
   const errorCode = write.error_code ?? 'internal_error'
   const values = listWriteValues(write).slice(0, VISIBLE_VALUE_COUNT)
 
   async function discardWrite(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t('sync.discardTitle'),
-      message: t('sync.discardMessage'),
+      title: t(isSigned ? 'sync.discardSignedTitle' : 'sync.discardTitle'),
+      message: isSigned ? t('sync.discardSignedMessage') : t('sync.discardMessage', { count: writes.length + dependants.length }),
       confirmLabel: t('sync.discard'),
       isDestructive: true,
     })
-    if (isConfirmed) await account.outbox.discard(write.id)
+    if (isConfirmed) await account.outbox.discard(...writes.map(({ id }) => id))
   }
 
   return (
@@ -59,6 +62,10 @@ export function ProblemCard({ problem }: { problem: Problem }): ReactElement {
           ))}
         </View>
       )}
+      {isSigned && <Text variant="detail">{t('sync.signedNote')}</Text>}
+      {writes.length > 1 && (
+        <Text variant="detail">{t('sync.moreChanges', { count: writes.length - 1 })}</Text>
+      )}
       {dependants.length > 0 && (
         <Text variant="detail">{t('sync.dependants', { count: dependants.length })}</Text>
       )}
@@ -68,7 +75,7 @@ export function ProblemCard({ problem }: { problem: Problem }): ReactElement {
             isCompact
             variant="secondary"
             label={t('sync.applyAgain')}
-            onPress={() => account.outbox.applyAgain(write.id)}
+            onPress={() => applyAgain(account, writes)}
             style={tw`grow`}
           />
         )}

@@ -11,16 +11,19 @@ interface SyncBannerProps {
   isOffline: boolean
   problemCount: number
   photoCount: number
+  copyCount: number
 }
 
 export function SyncBanner({
   isOffline,
   problemCount,
   photoCount,
+  copyCount,
 }: SyncBannerProps): ReactElement | null {
   const { t } = useTranslation()
   const { tw } = useTheme()
-  if (!isOffline && problemCount === 0) return null
+  const needsAttention = problemCount + copyCount > 0
+  if (!isOffline && !needsAttention) return null
 
   const openSync = (): void => router.push('/sync')
   const offlineMessage =
@@ -29,11 +32,11 @@ export function SyncBanner({
       : t('sync.banner.offline')
   return (
     <View style={tw`px-4 pb-2`}>
-      {problemCount > 0 ? (
+      {needsAttention ? (
         <Banner
           tone="danger"
           icon={CircleAlert}
-          message={t('sync.banner.problems', { count: problemCount })}
+          message={copyCount > 0 ? t('sync.banner.recovery') : t('sync.banner.problems', { count: problemCount })}
           onPress={openSync}
         />
       ) : (

@@ -8,9 +8,9 @@ import { SyncBanner } from './SyncBanner'
 /** Puts the offline and refused-change banner on every screen below it. */
 export function SyncBannerProvider({ children }: { children: ReactNode }): ReactElement {
   const isOffline = useSyncStatus(selectIsOffline)
-  const { problemCount = 0, photoCount = 0 } = useLiveQuery(countUnsent) ?? {}
-  const banner = (isOffline || problemCount > 0) && (
-    <SyncBanner isOffline={isOffline} problemCount={problemCount} photoCount={photoCount} />
+  const { problemCount = 0, photoCount = 0, copyCount = 0 } = useLiveQuery(countUnsent) ?? {}
+  const banner = (isOffline || problemCount + copyCount > 0) && (
+    <SyncBanner isOffline={isOffline} problemCount={problemCount} photoCount={photoCount} copyCount={copyCount} />
   )
   return <ScreenBannerContext value={banner}>{children}</ScreenBannerContext>
 }

@@ -17,6 +17,7 @@ import { countUnsent } from '@/sync/queries'
 import { useTheme } from '@/theme'
 import { ProblemCard } from './ProblemCard'
 import { listProblems, listWaitingWrites } from './queries'
+import { RecoveryCard } from './RecoveryCard'
 import { SyncSummaryCard } from './SyncSummaryCard'
 
 const VISIBLE_PROBLEM_COUNT = 30
@@ -40,12 +41,13 @@ export function SyncScreen(): ReactElement {
     <ScreenBannerContext value={null}>
       <ScrollScreen
         title={t('sync.title')}
-        footer={<Button icon={RefreshCw} label={t('sync.syncNow')} onPress={syncNow} />}
+        footer={<Button variant={counts.copyCount > 0 ? 'secondary' : 'primary'} icon={RefreshCw} label={t('sync.syncNow')} onPress={syncNow} />}
       >
         <SyncSummaryCard counts={counts} />
+        {counts.copyCount > 0 && <RecoveryCard />}
         {problems.length > 0 && <SectionHeader title={t('sync.problemsHeading')} />}
         {problems.slice(0, VISIBLE_PROBLEM_COUNT).map((problem) => (
-          <ProblemCard key={problem.write.id} problem={problem} />
+          <ProblemCard key={problem.writes[0].id} problem={problem} />
         ))}
         {waitingWrites.length > 0 && (
           <>

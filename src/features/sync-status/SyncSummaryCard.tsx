@@ -15,6 +15,7 @@ import { useTheme } from '@/theme'
 
 const APPEARANCES = {
   offline: { icon: CloudOff, tone: 'warning' },
+  recovery: { icon: CloudAlert, tone: 'warning' },
   problems: { icon: CloudAlert, tone: 'danger' },
   syncing: { icon: CloudUpload, tone: 'accent' },
   waiting: { icon: CloudUpload, tone: 'warning' },
@@ -23,6 +24,7 @@ const APPEARANCES = {
 
 function getSummary(status: SyncStatus, counts: UnsentCounts): keyof typeof APPEARANCES {
   if (selectIsOffline(status)) return 'offline'
+  if (counts.copyCount > 0) return 'recovery'
   if (counts.problemCount > 0) return 'problems'
   if (status.isSyncing) return 'syncing'
   return counts.waitingCount > 0 || status.errorCode ? 'waiting' : 'upToDate'
@@ -34,6 +36,8 @@ export function SyncSummaryCard({ counts }: { counts: UnsentCounts }): ReactElem
   const status = useSyncStatus((current) => current)
   const completedAt = useLiveQuery(loadSyncState)?.completedAt
   const summary = getSummary(status, counts)
+  const errorCode = status.errorCode ?? (counts.waitingCount > 0 ? status.uploadErrorCode : null)
+  const attentionCount = counts.problemCount + counts.copyCount
   return (
     <Card isHighlighted style={tw`gap-3 pt-1`}>
       <Row
@@ -45,15 +49,15 @@ export function SyncSummaryCard({ counts }: { counts: UnsentCounts }): ReactElem
             : t('sync.neverSynced')
         }
       />
-      {!!status.errorCode && <Text variant="detail">{t(`errors.${status.errorCode}`)}</Text>}
+      {!!errorCode && <Text variant="detail">{t(`errors.${errorCode}`)}</Text>}
       <Divider />
       <View style={tw`flex-row gap-3`}>
         <Stat value={counts.waitingCount} label={t('sync.changesWaiting')} />
         <Stat value={counts.photoCount} label={t('sync.photosWaiting')} />
         <Stat
-          value={counts.problemCount}
+          value={attentionCount}
           label={t('sync.needAttention')}
-          color={counts.problemCount > 0 ? 'danger' : 'title'}
+          color={attentionCount > 0 ? 'danger' : 'title'}
         />
       </View>
     </Card>

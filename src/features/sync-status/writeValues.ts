@@ -4,9 +4,9 @@ import { extractIds } from '@/lib/ids'
 import type { QueuedWrite } from '@/sync/writes'
 
 const INTERNAL_FIELD =
-  /(^|_)(id|ids|key|at|sha256|hash|position|width|height|mime|bytes)$|^(table|action|snapshot)$/
+  /(^|_)(id|ids|key|at|sha256|hash|position|width|height|mime|bytes)$|^(table|action|snapshot|content|signature|format_version|baseline)$/
 
-function toSentenceCase(identifier: string): string {
+export function toSentenceCase(identifier: string): string {
   const words = identifier.replace(/^(is|has)_/, '').replaceAll('_', ' ')
   return words.charAt(0).toUpperCase() + words.slice(1)
 }
@@ -18,16 +18,22 @@ function formatValue(value: unknown): string {
   return /^[a-z]+(_[a-z]+)+$/.test(text) ? toSentenceCase(text) : text
 }
 
-function listValues(source: unknown): { label: string; value: string }[] {
+/** The values in `source`, without ids and other internal fields. */
+export function listValues(source: unknown): { label: string; value: string }[] {
   if (typeof source !== 'object' || source === null) return []
   return Object.entries(source).flatMap(([name, value]) => {
+    if (INTERNAL_FIELD.test(name)) return []
     if (typeof value === 'object') return listValues(value)
-    const isInternal = INTERNAL_FIELD.test(name) || extractIds(String(value)).includes(value)
-    return isInternal ? [] : [{ label: toSentenceCase(name), value: formatValue(value) }]
+    return extractIds(String(value)).includes(value) ? [] : [{ label: toSentenceCase(name), value: formatValue(value) }]
   })
 }
 
-/** What the user entered in a write, without ids and other internal fields. */
+/** The text of the signed report that `write` finalises. */
+export function findSignedText({ body }: QueuedWrite): string | undefined {
+  return typeof body.snapshot === 'string' ? body.snapshot : undefined
+}
+
+/** What the user entered in a write. */
 export function listWriteValues(write: QueuedWrite): { label: string; value: string }[] {
   return listValues(write.body)
 }

@@ -4,6 +4,7 @@ export const sync = {
     offline: 'Offline. Your work is saved on this phone.',
     offlinePhotos_one: 'Offline. 1 photo is safe on this phone.',
     offlinePhotos_other: 'Offline. {{count}} photos are safe on this phone.',
+    recovery: 'This phone has work that the server lost.',
     problems_one: '1 change needs your attention.',
     problems_other: '{{count}} changes need your attention.',
   },
@@ -12,6 +13,7 @@ export const sync = {
     syncing: 'Syncing',
     offline: 'Waiting for connection',
     waiting: 'Waiting to send',
+    recovery: 'The server was restored',
     problems: 'Some changes were not saved',
   },
   lastSynced: 'Last synced {{time}}',
@@ -31,8 +33,40 @@ export const sync = {
   exportName: 'Unsent changes',
   discard: 'Discard',
   discardTitle: 'Discard this change?',
-  discardMessage:
-    'It will be gone for good, with any later changes that wait for it. Export it first to keep a copy.',
+  discardMessage_one: 'It will be gone for good. Export it first to keep a copy.',
+  discardMessage_other:
+    '{{count, number}} changes will be gone for good. Export them first to keep a copy.',
+  discardSignedTitle: 'Discard this signed report?',
+  discardSignedMessage:
+    'This phone has the only copy of the signatures. They will be gone for good. Export the report first to keep them.',
+  signedNote: 'The signed report and its photos are safe on this phone.',
+  moreChanges_one: 'And 1 more change to this report',
+  moreChanges_other: 'And {{count, number}} more changes to this report',
+  recovery: {
+    title: 'This phone has work that the server lost',
+    explanation:
+      'The server was restored from a backup. Upload what only this phone still has, and everyone gets it back.',
+    accessNote: 'Recent invites, handovers and review links need to be sent again.',
+    commentsNote: 'Review comments can’t be uploaded. Export them first to keep them.',
+    kinds: {
+      properties: 'Properties',
+      signedReports: 'Signed reports',
+      drafts: 'Report details and entries',
+      photos: 'Report photos',
+      items: 'Items',
+      documents: 'Documents and receipts',
+      services: 'Service history',
+      comments: 'Review comments',
+      other: 'Lists, links and settings',
+    },
+    upload: 'Upload to the server',
+    exportName: 'Recovered records',
+    discardTitle: 'Discard this work?',
+    discardMessage:
+      'It will be gone for good, unless another phone still has it. Export it first to keep a copy.',
+    write: 'Upload “{{name}}” again',
+    unnamedWrite: 'Upload a record again',
+  },
   yes: 'Yes',
   no: 'No',
 } as const

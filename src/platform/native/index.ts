@@ -16,15 +16,16 @@ import { pickers } from './pickers'
 import { printer } from './printer'
 import { sharing } from './sharing'
 import { openSqlStore } from './sqlStore'
-import { createSettingsStore, secureStore } from './stores'
+import { createSecureStore, createSettingsStore } from './stores'
 
 export function createNativePlatform(): Platform {
+  const settings = createSettingsStore()
   return {
     reportCrash: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     apiUrl: resolveApiUrl(process.env.EXPO_PUBLIC_API_URL, __DEV__),
     openDatabase: openSqlStore,
-    secureStore,
-    settings: createSettingsStore(),
+    secureStore: createSecureStore(settings),
+    settings,
     connectivity: createConnectivity(),
     fileSystem,
     images,
