@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto'
 
 /** The `FileSystem` interface over a Map. Transfers use real HTTP. */
-export function createMemoryFileSystem() {
+export function createMemoryFileSystem(sendRequest = fetch) {
   const files = new Map()
   const toUri = (path) => `documents:///${path}`
   const listUris = (prefix) => [...files.keys()].filter((uri) => uri.startsWith(prefix))
@@ -32,7 +32,7 @@ export function createMemoryFileSystem() {
       const body = new FormData()
       for (const [name, value] of Object.entries(fields)) body.append(name, value)
       body.append('file', new Blob([await fileSystem.readBytes(uri)]), 'upload')
-      const response = await fetch(url, { method: 'POST', headers, body, signal })
+      const response = await sendRequest(url, { method: 'POST', headers, body, signal })
       return {
         status: response.status,
         headers: Object.fromEntries(response.headers),
@@ -40,7 +40,7 @@ export function createMemoryFileSystem() {
       }
     },
     async download(fileName, { url, headers, signal }) {
-      const response = await fetch(url, { headers, signal })
+      const response = await sendRequest(url, { headers, signal })
       if (!response.ok) throw new Error(`GET ${url} answered ${response.status}`)
       return fileSystem.writeTemporary(await response.arrayBuffer(), fileName)
     },

@@ -28,9 +28,13 @@ function spawnScript(script: string, settings: ServerSettings): ChildProcess {
   })
 }
 
-export async function migrateDatabase(settings: ServerSettings): Promise<void> {
-  const [exitCode] = await once(spawnScript('src/migrate.ts', settings), 'exit')
-  if (exitCode !== 0) throw new Error(`The migration exited with code ${exitCode}`)
+export async function runServerScript(script: string, settings: ServerSettings): Promise<void> {
+  const [exitCode] = await once(spawnScript(script, settings), 'exit')
+  if (exitCode !== 0) throw new Error(`${script} exited with code ${exitCode}`)
+}
+
+export function migrateDatabase(settings: ServerSettings): Promise<void> {
+  return runServerScript('src/migrate.ts', settings)
 }
 
 export async function waitUntilHealthy(apiUrl: string, hasExited: () => boolean): Promise<void> {

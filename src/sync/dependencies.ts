@@ -35,7 +35,9 @@ export function findDependants<Summary extends WriteSummary>(
   for (const write of writes) {
     const { changedIds, createdIds, referencedIds, isSelfContained } = write.dependencies
     const isDependant =
-      write.status !== 'sent' && !isSelfContained && containsAny(missingIds, [...changedIds, ...referencedIds])
+      write.status !== 'sent' &&
+      !isSelfContained &&
+      containsAny(missingIds, [...changedIds, ...referencedIds])
     if (isRoot(write) || isDependant) addAll(missingIds, createdIds)
     if (!isRoot(write) && isDependant) dependants.push(write)
   }

@@ -126,7 +126,9 @@ export class Outbox {
   async applyAgain(...writeIds: string[]): Promise<void> {
     const selectedIds = new Set(writeIds)
     await this.replaceWrites(async (writes) => {
-      const changes = writes.filter(({ id }) => selectedIds.has(id)).flatMap((write) => write.changes)
+      const changes = writes
+        .filter(({ id }) => selectedIds.has(id))
+        .flatMap((write) => write.changes)
       const editTime = this.getEditTime(changes, await loadLocalRecords(this.database, changes))
       let sequence = writes.at(-1)?.sequence ?? 0
       return writes.map((write) => {

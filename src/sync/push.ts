@@ -23,8 +23,10 @@ function claimNextWrites(
     for (const id of await files.listPendingKeys()) uploadIds.add(id)
     const unsentWrites = await listUnsentSummaries(database)
     const heldIds = await findHeldIds(database, unsentWrites)
-    const summaries = selectNextWrites(unsentWrites, uploadIds, (id) =>
-      heldIds.has(id) || backoff.isDeferred(id),
+    const summaries = selectNextWrites(
+      unsentWrites,
+      uploadIds,
+      (id) => heldIds.has(id) || backoff.isDeferred(id),
     )
     const writes = await listWritesByIds(
       database,

@@ -18,7 +18,10 @@ export interface UploadResult {
 
 async function listReferringIds({ database }: SyncContext, storageKey: string): Promise<string[]> {
   return (await listUnsentSummaries(database))
-    .filter(({ status, dependencies }) => status === 'pending' && dependencies.referencedIds.includes(storageKey))
+    .filter(
+      ({ status, dependencies }) =>
+        status === 'pending' && dependencies.referencedIds.includes(storageKey),
+    )
     .map(({ id }) => id)
 }
 

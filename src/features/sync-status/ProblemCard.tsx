@@ -39,7 +39,9 @@ export function ProblemCard({ problem }: { problem: Problem }): ReactElement {
   async function discardWrite(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t(isSigned ? 'sync.discardSignedTitle' : 'sync.discardTitle'),
-      message: isSigned ? t('sync.discardSignedMessage') : t('sync.discardMessage', { count: writes.length + dependants.length }),
+      message: isSigned
+        ? t('sync.discardSignedMessage')
+        : t('sync.discardMessage', { count: writes.length + dependants.length }),
       confirmLabel: t('sync.discard'),
       isDestructive: true,
     })

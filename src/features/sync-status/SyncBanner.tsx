@@ -36,7 +36,11 @@ export function SyncBanner({
         <Banner
           tone="danger"
           icon={CircleAlert}
-          message={copyCount > 0 ? t('sync.banner.recovery') : t('sync.banner.problems', { count: problemCount })}
+          message={
+            copyCount > 0
+              ? t('sync.banner.recovery')
+              : t('sync.banner.problems', { count: problemCount })
+          }
           onPress={openSync}
         />
       ) : (

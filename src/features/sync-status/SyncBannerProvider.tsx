@@ -10,7 +10,12 @@ export function SyncBannerProvider({ children }: { children: ReactNode }): React
   const isOffline = useSyncStatus(selectIsOffline)
   const { problemCount = 0, photoCount = 0, copyCount = 0 } = useLiveQuery(countUnsent) ?? {}
   const banner = (isOffline || problemCount + copyCount > 0) && (
-    <SyncBanner isOffline={isOffline} problemCount={problemCount} photoCount={photoCount} copyCount={copyCount} />
+    <SyncBanner
+      isOffline={isOffline}
+      problemCount={problemCount}
+      photoCount={photoCount}
+      copyCount={copyCount}
+    />
   )
   return <ScreenBannerContext value={banner}>{children}</ScreenBannerContext>
 }

@@ -41,7 +41,14 @@ export function SyncScreen(): ReactElement {
     <ScreenBannerContext value={null}>
       <ScrollScreen
         title={t('sync.title')}
-        footer={<Button variant={counts.copyCount > 0 ? 'secondary' : 'primary'} icon={RefreshCw} label={t('sync.syncNow')} onPress={syncNow} />}
+        footer={
+          <Button
+            variant={counts.copyCount > 0 ? 'secondary' : 'primary'}
+            icon={RefreshCw}
+            label={t('sync.syncNow')}
+            onPress={syncNow}
+          />
+        }
       >
         <SyncSummaryCard counts={counts} />
         {counts.copyCount > 0 && <RecoveryCard />}

@@ -45,7 +45,12 @@ function describeCopy({ record }: RecordCopy): string {
 }
 
 function toChange({ table, status, record }: RecordCopy): LocalChange {
-  return { action: status === 'missing' ? 'create' : 'update', table, id: record.id, fields: record }
+  return {
+    action: status === 'missing' ? 'create' : 'update',
+    table,
+    id: record.id,
+    fields: record,
+  }
 }
 
 /** The record keeps its own edit time, so that the newest device's copy wins. */
@@ -133,7 +138,11 @@ function buildInspectionWrites(copy: RecordCopy & { table: 'inspections' }): Wri
   return [buildSave(copy, `/properties/${property_id}/inspections`)]
 }
 
-function buildCopyWrites(copy: RecordCopy, copies: RecordCopy[], context: RecoveryContext): Write[] {
+function buildCopyWrites(
+  copy: RecordCopy,
+  copies: RecordCopy[],
+  context: RecoveryContext,
+): Write[] {
   const propertyPath = 'property_id' in copy.record ? `/properties/${copy.record.property_id}` : ''
   switch (copy.table) {
     case 'categories':

@@ -24,7 +24,9 @@ export function listValues(source: unknown): { label: string; value: string }[] 
   return Object.entries(source).flatMap(([name, value]) => {
     if (INTERNAL_FIELD.test(name)) return []
     if (typeof value === 'object') return listValues(value)
-    return extractIds(String(value)).includes(value) ? [] : [{ label: toSentenceCase(name), value: formatValue(value) }]
+    return extractIds(String(value)).includes(value)
+      ? []
+      : [{ label: toSentenceCase(name), value: formatValue(value) }]
   })
 }
 

@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict'
+import { groupBy } from '@/lib/arrays'
+import { listWrites } from '@/sync/outboxRows'
+import { listProblems } from '../src/features/sync-status/queries'
+
+/** The value that identifies a created record among the others of its parent. */
+const IDENTITIES = {
+  items: (item) => `${item.property_id} ${item.name}`,
+  documents: (document) => `${document.property_id} ${document.title}`,
+  service_records: (record) => `${record.property_id} ${record.title}`,
+  handovers: (handover) => handover.message,
+  inspection_snapshots: (snapshot) => snapshot.content_hash,
+  inspection_entries: (entry) => `${entry.inspection_id} ${entry.element}`,
+  inspection_photos: (photo) => `${photo.inspection_id} ${photo.storage_key}`,
+  inspections: (inspection) => (inspection.holds_late_edits ? inspection.id : inspection.title),
+}
+
+/** These rows are deleted and inserted again when a report is signed or corrected. */
+const REINSERTED_TABLES = ['inspections', 'inspection_entries', 'inspection_photos']
+
+export function listProblemWrites(problem) {
+  return [...problem.writes, ...problem.dependants]
+}
+
+async function listShownWrites(device) {
+  return (await listProblems(device.account.database)).flatMap(listProblemWrites)
+}
+
+/** The writes that are neither confirmed nor shown on the Sync screen as a problem. */
+export async function listUnsettledWrites(device) {
+  const shownIds = new Set((await listShownWrites(device)).map(({ id }) => id))
+  return (await listWrites(device.account.database)).filter(({ id }) => !shownIds.has(id))
+}
+
+export function assertNoDuplicates(history) {
+  const inserts = history.filter(({ operation }) => operation === 'INSERT')
+  const idsByIdentity = new Map()
+  for (const { table_name: table, record } of inserts) {
+    const identity = `${table} ${IDENTITIES[table]?.(record) ?? record.id}`
+    const earlierId = idsByIdentity.get(identity)
+    const isReinsert = earlierId === record.id && REINSERTED_TABLES.includes(table)
+    assert.ok(!earlierId || isReinsert, `${identity} was inserted twice`)
+    idsByIdentity.set(identity, record.id)
+  }
+
+  const receivedIds = history.map(({ record }) => record.received_property_id)
+  const propertiesByName = groupBy(
+    inserts.filter(
+      ({ table_name, record }) => table_name === 'properties' && !receivedIds.includes(record.id),
+    ),
+    ({ record }) => record.name,
+  )
+  for (const [name, { length }] of propertiesByName)
+    assert.equal(length, 1, `${name} is duplicated`)
+}
+
+/** A value that comes back after a later one means that a repeated request was applied again. */
+export function assertNoRepeatedEdits(history) {
+  for (const [id, versions] of groupBy(history, ({ record }) => record.id)) {
+    const values = versions.map(({ record }) => record.notes).filter(Boolean)
+    const changedValues = values.filter((value, index) => value !== values[index - 1])
+    assert.deepEqual(changedValues, [...new Set(values)], `An edit of ${id} was applied twice`)
+  }
+}
+
+function isApplied({ id, token, fields }, history) {
+  if (!fields) return history.some(({ text }) => text.includes(token))
+  return history.some(
+    ({ record }) =>
+      record.id === id && Object.entries(fields).every(([name, value]) => record[name] === value),
+  )
+}
+
+/** Two writes that share a request, or that the outbox merged, leave only the later one's value. */
+function isOverwrittenBy(intent, laterIntent) {
+  if (laterIntent.isDelete) return [intent.id, intent.parentId].includes(laterIntent.id)
+  return laterIntent.id === intent.id && laterIntent.actionName === intent.actionName
+}
+
+/**
+ * Every intent was applied, overwritten by a later one, or shown to its author as refused.
+ * `notFoundPaths` holds the deletes that the server answered with 404, which count as done.
+ */
+export async function assertIntentsAccountedFor(device, history, notFoundPaths) {
+  const textHistory = history.map(({ record }) => ({ record, text: JSON.stringify(record) }))
+  const shownText = [...(await listShownWrites(device)), ...device.discardedWrites]
+    .map(({ path, body }) => `${path} ${JSON.stringify(body)}`)
+    .join('\n')
+
+  device.intents.forEach((intent, index) => {
+    const hasNoTarget =
+      intent.isDelete &&
+      (notFoundPaths.some((path) => path.endsWith(intent.id)) ||
+        !history.some(({ record }) => record.id === intent.id))
+    const isAccountedFor =
+      isApplied(intent, textHistory) ||
+      hasNoTarget ||
+      shownText.includes(intent.token) ||
+      device.intents.slice(index + 1).some((laterIntent) => isOverwrittenBy(intent, laterIntent))
+    assert.ok(isAccountedFor, `${device.name} lost ${JSON.stringify(intent)}`)
+  })
+}
+
+/** "Someone changed this after you did" must never be the result of the device's own writes. */
+export async function assertNoFalseConflicts(device, otherDevices, history) {
+  const otherIntents = otherDevices.flatMap(({ intents }) => intents)
+  const hasHandover = history.some(({ record }) => record.received_property_id)
+  const otherIds = new Set(otherIntents.map(({ id }) => id))
+  for (const write of await listWrites(device.account.database, "error_code = 'stale_write'")) {
+    // Accepting a handover changes the property's memberships.
+    if (hasHandover && write.path.includes('/members/')) continue
+    const isContested = write.dependencies.changedIds.some((id) => otherIds.has(id))
+    assert.ok(isContested, `${device.name} has a false conflict: ${write.description}`)
+  }
+}
