@@ -7,6 +7,7 @@ import { DEMO_PASSWORD } from './logins'
 export interface SeedClient {
   http: AxiosInstance
   user: Schemas['User']
+  token: string
 }
 
 /** Signs up through the API, then marks the address as verified. */
@@ -27,7 +28,7 @@ export async function signUpDemoUser(
     proxy: false,
     headers: { Authorization: `Bearer ${data.token}` },
   })
-  return { http, user: data.user }
+  return { http, user: data.user, token: data.token }
 }
 
 export async function postRecord(

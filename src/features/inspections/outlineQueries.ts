@@ -1,7 +1,7 @@
 import { buildOutline, type Outline, type OutlineRoom } from '@domain/inspections/outline'
 import type { Baseline } from '@domain/inspections/types'
 import type { DatabaseReader } from '@/database/reader'
-import { loadDraftRows } from '@/features/reports'
+import { loadDraftRows } from '../reports/queries'
 
 // These take the parsed `baseline` as an argument, so that an edit does not parse it again.
 
