@@ -1,3 +1,4 @@
+import { gunzipSync } from 'node:zlib'
 import { expect, test } from 'vitest'
 import { syncSources } from '@/modules/sync/sources'
 import { PULL_PAGE_SIZE } from '@/modules/sync/service'
@@ -28,6 +29,12 @@ test('has a source for exactly the tracked tables', async () => {
     "select tgrelid::regclass::text as name from pg_trigger where tgname = 'record_insert'",
   )
   expect(rows.map(({ name }) => name).sort()).toEqual(Object.keys(syncSources).sort())
+})
+
+test('compresses a page for a client that accepts gzip', async () => {
+  const { member } = await createSyncedMember()
+  const { bytes } = await member.post('/sync/pull', { cursors: {} }, { 'accept-encoding': 'gzip' })
+  expect(JSON.parse(gunzipSync(bytes))).toEqual(await pullAll(member))
 })
 
 test('returns nothing when the cursors are current', async () => {

@@ -14,7 +14,8 @@ export function createClient(server, token) {
       remoteAddress,
       headers: { ...(token && { authorization: `Bearer ${token}` }), ...headers },
     })
-    const isJson = response.headers['content-type']?.includes('json') && response.body
+    const { 'content-type': type, 'content-encoding': encoding } = response.headers
+    const isJson = type?.includes('json') && !encoding && response.body
     return {
       status: response.statusCode,
       body: isJson ? response.json() : response.body,
