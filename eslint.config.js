@@ -25,6 +25,15 @@ const FORBIDDEN_LAYERS = {
   lib: '(?!lib)\\w+',
 }
 
+// These work in the browser preview and in Jest, and fail or are absent on a phone.
+const HERMES_GAPS = [
+  'MemberExpression[property.name=/^(toSorted|toReversed|toSpliced|throwIfAborted|formatRange|formatToParts)$/]',
+  'MemberExpression[object.name=/^(Map|Object)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'MemberExpression[object.name="crypto"][property.name!="getRandomValues"]',
+].map((selector) => ({ selector, message: 'Hermes lacks this on at least one platform.' }))
+const BROWSER_GLOBALS = ['document', 'window', 'navigator', 'location', 'localStorage', 'Buffer']
+
 function restrictImports(...patterns) {
   return {
     'no-restricted-imports': [
@@ -77,11 +86,26 @@ module.exports = defineConfig(
     }),
   })),
   {
+    files: ['domain/**'],
+    rules: { 'no-restricted-syntax': ['error', ...HERMES_GAPS] },
+  },
+  {
     files: ['src/**'],
     ignores: ['src/theme/palette.ts', '**/*.test.*'],
     rules: {
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
       'no-restricted-syntax': [
         'error',
+        ...HERMES_GAPS,
+        {
+          selector: "JSXElement[openingElement.name.name!=/Text$/] > JSXText[value=/\\S/]",
+          message: 'A phone renders a string only inside Text.',
+        },
+        {
+          selector:
+            "JSXOpeningElement[name.name='FlashList']:not(:has(JSXAttribute[name.name='maintainVisibleContentPosition']))",
+          message: 'Set maintainVisibleContentPosition: its default hides a new first row.',
+        },
         {
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
           message: 'Use a colour from the theme.',

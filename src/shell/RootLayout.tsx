@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font'
-import { Stack } from 'expo-router'
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router'
 import { hideAsync } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState, type ReactElement } from 'react'
@@ -7,6 +7,7 @@ import { ToastHost } from '@/components/ui'
 import { useSessionManager, useSessionState } from '@/session'
 import { useTheme } from '@/theme'
 import { fontAssets } from '@/theme/fonts'
+import { useLinkDeferral } from './deferredLink'
 import { useStackOptions } from './useStackOptions'
 
 /** Restores the session behind the splash screen. A failure reaches the error boundary. */
@@ -28,6 +29,7 @@ export function RootLayout(): ReactElement | null {
   const stackOptions = useStackOptions()
   const isSignedIn = useSessionState((state) => state.account !== null)
   const isReady = useIsReady()
+  useLinkDeferral()
 
   useEffect(() => {
     if (isReady) void hideAsync()
@@ -35,7 +37,8 @@ export function RootLayout(): ReactElement | null {
   if (!isReady) return null
 
   return (
-    <>
+    // The navigator's own background shows at the edges of a screen during an iOS transition.
+    <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack screenOptions={stackOptions}>
         <Stack.Protected guard={isSignedIn}>
@@ -48,6 +51,6 @@ export function RootLayout(): ReactElement | null {
         <Stack.Screen name="verify" dangerouslySingular />
       </Stack>
       <ToastHost />
-    </>
+    </ThemeProvider>
   )
 }

@@ -1,8 +1,8 @@
 import { router } from 'expo-router'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react'
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View, type ScrollViewProps } from 'react-native'
+import { View, type ScrollViewProps, type ViewProps } from 'react-native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTheme } from '@/theme'
@@ -12,8 +12,11 @@ import { Text } from './Text'
 /** What every screen shows under its header, such as the offline banner. */
 export const ScreenBannerContext = createContext<ReactNode>(null)
 
-/** The footer's height and a margin: the focused field stays this far above the keyboard. */
-export const KEYBOARD_CLEARANCE = 100
+/** The part of the screen's footer that stays above the keyboard, in points. */
+const FooterHeightContext = createContext(0)
+
+/** Room under the focused field for its error or hint. */
+const FIELD_MESSAGE_HEIGHT = 32
 
 /** A screen that a link opened has nothing behind it. */
 export function goBack(): void {
@@ -21,22 +24,32 @@ export function goBack(): void {
   else router.replace('/')
 }
 
-/** Pins buttons within thumb reach, and above the keyboard. They share the row. */
-export function Footer({ children }: { children: ReactNode }): ReactElement {
+/** Pins buttons within thumb reach. Only as the `footer` of a screen does it follow the keyboard. */
+export function Footer(props: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
   const { tw } = useTheme()
   const { bottom } = useSafeAreaInsets()
   return (
-    <KeyboardStickyView offset={{ opened: bottom }}>
-      <View
-        style={[
-          tw`gap-2 border-t border-outline bg-surface px-4 pt-3`,
-          { paddingBottom: bottom + 12 },
-        ]}
-      >
-        {children}
-      </View>
-    </KeyboardStickyView>
+    <View
+      {...props}
+      style={[tw`gap-2 border-t border-outline bg-surface px-4 pt-3`, { paddingBottom: bottom + 12 }]}
+    />
   )
+}
+
+/** Keeps the focused field clear of the keyboard and of the footer above it. */
+function FormScrollView(props: ScrollViewProps): ReactElement {
+  return (
+    <KeyboardAwareScrollView
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      bottomOffset={useContext(FooterHeightContext) + FIELD_MESSAGE_HEIGHT}
+    />
+  )
+}
+
+/** The `renderScrollComponent` of a list that contains text fields. */
+export function renderFormScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <FormScrollView {...props} />
 }
 
 /** Buttons side by side, which stack when they do not fit. Give each one `style={tw\`grow\`}`. */
@@ -65,7 +78,8 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { t } = useTranslation()
   const { tw } = useTheme()
-  const { top } = useSafeAreaInsets()
+  const { top, bottom } = useSafeAreaInsets()
+  const [footerHeight, setFooterHeight] = useState(0)
   const banner = useContext(ScreenBannerContext)
   return (
     <View style={[tw`flex-1 bg-background`, { paddingTop: top }]}>
@@ -91,8 +105,16 @@ export function Screen({
         {actions}
       </View>
       {banner}
-      <View style={tw`flex-1`}>{children}</View>
-      {!!footer && <Footer>{footer}</Footer>}
+      <FooterHeightContext value={footer ? footerHeight : 0}>
+        <View style={tw`flex-1`}>{children}</View>
+      </FooterHeightContext>
+      {!!footer && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottom)}>
+            {footer}
+          </Footer>
+        </KeyboardStickyView>
+      )}
     </View>
   )
 }
@@ -107,9 +129,7 @@ export function ScrollScreen({
   const { bottom } = useSafeAreaInsets()
   return (
     <Screen {...props}>
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         refreshControl={refreshControl}
         contentContainerStyle={[
           tw`grow gap-3 px-4 pt-1`,
@@ -117,7 +137,7 @@ export function ScrollScreen({
         ]}
       >
         {children}
-      </KeyboardAwareScrollView>
+      </FormScrollView>
     </Screen>
   )
 }

@@ -31,7 +31,7 @@ export {
   ButtonRow,
   Footer,
   goBack,
-  KEYBOARD_CLEARANCE,
+  renderFormScrollView,
   Screen,
   ScreenBannerContext,
   ScrollScreen,
@@ -42,3 +42,4 @@ export { Text } from './Text'
 export { showToast, ToastHost } from './toast'
 export { Touchable } from './Touchable'
 export { useAction, useErrorHandler } from './useAction'
+export { useHardwareBack } from './useHardwareBack'

@@ -78,6 +78,7 @@ export function Skeleton({ rowCount = 4 }: { rowCount?: number }): ReactElement 
   const { tw } = useTheme()
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={tw`flex-1 gap-3 overflow-hidden p-4`}

@@ -59,6 +59,7 @@ function PropertySwitches(): ReactElement {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         onEndReached={() => growLimit(properties.length)}
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 + bottom }}
         ListEmptyComponent={
           <Text color="secondary" style={tw`py-6 text-center`}>

@@ -9,7 +9,7 @@ import { View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { z } from 'zod'
-import { Banner, Button, Card, emailText, KEYBOARD_CLEARANCE } from '@/components/ui'
+import { Banner, Button, Card, emailText } from '@/components/ui'
 import { useSessionManager, useSessionState } from '@/session'
 import { useTheme } from '@/theme'
 import { EmailField, PasswordField } from './fields'
@@ -17,6 +17,9 @@ import { logIn } from './mutations'
 import { useServerSubmit } from './useServerSubmit'
 import { passwordText } from './validation'
 import { Welcome } from './Welcome'
+
+/** Keeps the button under the focused password field above the keyboard. */
+const SUBMIT_BUTTON_CLEARANCE = 100
 
 const signInSchema = z.object({ email: emailText, password: passwordText })
 
@@ -38,7 +41,7 @@ export function SignInScreen(): ReactElement {
   return (
     <SafeAreaView style={tw`flex-1 bg-background`}>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={SUBMIT_BUTTON_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={tw`grow gap-3 p-4`}
       >

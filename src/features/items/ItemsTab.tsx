@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { Schemas } from '@/api/types'
-import { Button, EmptyState, Footer, RowGroupCell, SectionHeader, Skeleton } from '@/components/ui'
+import { Button, EmptyState, Footer, RowGroupCell, SectionHeader, Skeleton, useHardwareBack } from '@/components/ui'
 import { useSyncRefreshControl } from '@/features/sync-status'
 import { toggleElement } from '@/lib/arrays'
 import { useToday } from '@/lib/useToday'
@@ -38,6 +38,7 @@ export function ItemsTab({ property }: { property: Schemas['Property'] }): React
 
   const canEdit = property.permissions.includes('edit_records')
   const selectedIds = canEdit ? selection : null
+  useHardwareBack(!!selectedIds, () => setSelection(null))
   const addAction = {
     label: t('items.add'),
     onPress: () => router.push(`/items/new?propertyId=${property.id}`),

@@ -68,7 +68,7 @@ export function CameraOverlay({
             label={t('media.chooseFromLibrary')}
             onPress={onOpenLibrary}
           />
-          {lastKey && (
+          {!!lastKey && (
             <View>
               <StoredImage storageKey={lastKey} style={tw`h-12 w-12 rounded-input`} />
               <Text
@@ -84,7 +84,7 @@ export function CameraOverlay({
         </View>
         <ShutterButton onPress={capture.run} isDisabled={!isReady || capture.isRunning} />
         <View style={tw`flex-1 items-end`}>
-          {lastKey && <Button isCompact label={t('common.done')} onPress={onClose} />}
+          {!!lastKey && <Button isCompact label={t('common.done')} onPress={onClose} />}
         </View>
       </View>
     </DarkFrame>

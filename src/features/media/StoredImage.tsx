@@ -29,6 +29,7 @@ export function StoredImage({
       {!!uri && (
         <Image
           source={{ uri }}
+          accessible={!!label}
           accessibilityLabel={label}
           recyclingKey={storageKey}
           cachePolicy="memory"

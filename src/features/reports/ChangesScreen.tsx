@@ -130,6 +130,7 @@ export function ChangesScreen(): ReactElement {
         data={listChanges(report.outline)}
         keyExtractor={({ entry }) => entry.id}
         renderItem={({ item }) => <ChangeItem report={report} change={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={tw`px-4 pb-6 pt-1`}
         ListHeaderComponent={
           <View style={tw`gap-3 pb-3`}>

@@ -100,6 +100,8 @@ function ReportList({ report }: { report: Report }): ReactElement {
         data={items}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
+        // Cells above a room that was scrolled to are measured late, and must not move it.
+        maintainVisibleContentPosition={{ disabled: false }}
         contentContainerStyle={{ ...tw`px-4 pt-1`, paddingBottom: bottom + 24 }}
         ListHeaderComponent={
           <View style={tw`gap-3`}>

@@ -69,6 +69,7 @@ function ReviewList({
       extraData={previews}
       keyExtractor={({ id }) => id}
       refreshControl={refreshControl}
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ ...tw`px-4`, paddingBottom: 24 + (canEdit ? 0 : bottom) }}
       ListHeaderComponent={
         <View style={tw`gap-3 pb-3`}>

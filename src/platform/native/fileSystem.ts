@@ -3,7 +3,9 @@ import { createId } from '@/lib/ids'
 import type { FileSystem } from '../types'
 import { computeSha256 } from './sha256'
 
-const getTemporaryDirectory = (): Directory => new Directory(Paths.cache, 'temporary')
+const TEMPORARY_DIRECTORY_NAME = 'temporary'
+/** Expo's modules write here and never clean up. A picked photo's copy still has its GPS tags. */
+const LIBRARY_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print']
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete()
@@ -11,7 +13,7 @@ function deleteIfPresent(entry: File | Directory): void {
 
 /** Each file gets its own directory, so that it can keep the name that a recipient will see. */
 export function createTemporaryFile(fileName: string): File {
-  const directory = new Directory(getTemporaryDirectory(), createId())
+  const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME, createId())
   directory.create({ intermediates: true })
   return new File(directory, fileName)
 }
@@ -45,7 +47,11 @@ export const fileSystem: FileSystem = {
     return file.uri
   },
   removeTemporary: async (uri) => deleteIfPresent(new File(uri)),
-  clearTemporary: async () => deleteIfPresent(getTemporaryDirectory()),
+  async clearTemporary() {
+    for (const name of [TEMPORARY_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES]) {
+      deleteIfPresent(new Directory(Paths.cache, name))
+    }
+  },
   upload: (uri, fields, { url, headers, signal, onProgress }) =>
     new File(uri).upload(url, {
       uploadType: UploadType.MULTIPART,

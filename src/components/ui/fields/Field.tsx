@@ -39,7 +39,7 @@ export function Field({
       <Text variant="label">{label}</Text>
       {children}
       {!!alert && (
-        <View role="alert" style={tw`flex-row items-center gap-1.5`}>
+        <View role="alert" aria-live="polite" style={tw`flex-row items-center gap-1.5`}>
           <Icon icon={TriangleAlert} size={14} color={color} />
           <Text variant="caption" color={color} style={tw`flex-1`}>
             {alert}

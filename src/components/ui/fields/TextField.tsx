@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x'
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { TextInput, View, type TextInputProps } from 'react-native'
+import { Platform, TextInput, View, type TextInputProps } from 'react-native'
 import { typography, useTheme } from '@/theme'
 import { IconButton } from '../Button'
 import { Icon } from '../Icon'
@@ -22,7 +22,12 @@ export function Input({ isFigure, style, ...props }: InputProps): ReactElement {
   return (
     <TextInput
       placeholderTextColor={colors.secondary}
-      selectionColor={colors.accent}
+      // iOS tints the selection lightly. Android paints it opaque, and has separate cursor colours.
+      selectionColor={Platform.OS === 'android' ? colors['accent-outline'] : colors.accent}
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // By default the keyboard would close before the next field opens it again.
+      submitBehavior={props.returnKeyType === 'next' ? 'submit' : undefined}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       textAlignVertical={props.multiline ? 'top' : 'center'}

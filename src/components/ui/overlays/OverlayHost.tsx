@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react'
-import { BackHandler, Keyboard, View } from 'react-native'
+import { Keyboard, View } from 'react-native'
 import { create } from 'zustand'
 import { useTheme } from '@/theme'
+import { useHardwareBack } from '../useHardwareBack'
 
 interface Overlay {
   id: number
@@ -37,14 +38,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const overlays = useOverlays()
   const topOverlay = overlays.at(-1)
 
-  useEffect(() => {
-    if (!topOverlay) return
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      topOverlay.dismiss()
-      return true
-    })
-    return () => subscription.remove()
-  }, [topOverlay])
+  useHardwareBack(!!topOverlay, () => topOverlay?.dismiss())
 
   useEffect(() => () => useOverlays.getState().forEach((overlay) => overlay.dismiss()), [])
 

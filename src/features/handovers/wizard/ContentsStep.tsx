@@ -8,16 +8,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { HANDOVER_SCOPES } from '@domain/sharing'
 import { foldText } from '@domain/text'
-import {
-  Row,
-  ChipRow,
-  ChoiceChip,
-  RowGroup,
-  RowGroupCell,
-  SearchField,
-  TabStrip,
-  Text,
-} from '@/components/ui'
+import { ChipRow, ChoiceChip, renderFormScrollView, Row, RowGroup, RowGroupCell, SearchField, TabStrip, Text } from '@/components/ui'
 import { useTheme } from '@/theme'
 import { HandoverContents } from '../HandoverContents'
 import { buildPreview, listUnselectedLinkedIds } from '../preview'
@@ -116,7 +107,7 @@ export function ContentsStep({ form, inventory, heading }: ContentsStepProps): R
       data={selection.scope === 'selected' ? rows : []}
       extraData={selection}
       keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={renderFormScrollView}
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={tw`px-4 pb-6 pt-1`}

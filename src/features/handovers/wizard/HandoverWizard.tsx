@@ -1,9 +1,9 @@
-import { router, useFocusEffect } from 'expo-router'
+import { router } from 'expo-router'
 import Send from 'lucide-react-native/icons/send'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { useCallback, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Keyboard } from 'react-native'
+import { Keyboard } from 'react-native'
 import type { Schemas } from '@/api/types'
 import {
   Banner,
@@ -14,8 +14,7 @@ import {
   Screen,
   ScrollScreen,
   Text,
-  useDiscardGuard,
-} from '@/components/ui'
+  useDiscardGuard, useHardwareBack } from '@/components/ui'
 import { useAccount } from '@/session'
 import { useTheme } from '@/theme'
 import { startHandover } from '../mutations'
@@ -50,15 +49,7 @@ export function HandoverWizard({ property, inventory }: HandoverWizardProps): Re
   const step = STEPS[stepIndex] ?? 'confirm'
   const selectionError = step === 'contents' && form.formState.errors.selection?.message
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        if (stepIndex > 0) setStepIndex(stepIndex - 1)
-        return stepIndex > 0
-      })
-      return () => subscription.remove()
-    }, [stepIndex]),
-  )
+  useHardwareBack(stepIndex > 0, () => setStepIndex(stepIndex - 1))
 
   async function showNextStep(): Promise<void> {
     if (!(await form.trigger(STEP_FIELDS[step], { shouldFocus: true }))) return

@@ -2,18 +2,9 @@ import { useLocalSearchParams } from 'expo-router'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, View, type ScrollViewProps } from 'react-native'
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import { FlatList, View } from 'react-native'
 import { tallyEntries } from '@domain/inspections/summary'
-import {
-  goBack,
-  IconButton,
-  KEYBOARD_CLEARANCE,
-  ProgressBar,
-  RecordFallbackScreen,
-  Screen,
-  Text,
-} from '@/components/ui'
+import { goBack, IconButton, ProgressBar, RecordFallbackScreen, renderFormScrollView, Screen, Text } from '@/components/ui'
 import { useLiveQuery } from '@/session'
 import { useTheme } from '@/theme'
 import { AddButton } from '../controls/AddButton'
@@ -26,10 +17,6 @@ import { ReadOnlyEntryCard } from './ReadOnlyEntryCard'
 import { showRoomMenu } from './roomActions'
 import { RoomFooter } from './RoomFooter'
 import { RoomOverviewCard } from './RoomOverviewCard'
-
-function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_CLEARANCE} />
-}
 
 function RoomEditor({ roomId }: { roomId: string }): ReactElement {
   const { t } = useTranslation()
@@ -71,8 +58,7 @@ function RoomEditor({ roomId }: { roomId: string }): ReactElement {
       <FlatList
         data={entries}
         keyExtractor={({ entry }) => entry.id}
-        renderScrollComponent={renderScrollView}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={renderFormScrollView}
         removeClippedSubviews={false}
         contentContainerStyle={tw`gap-3 px-4 pb-6 pt-1`}
         ListHeaderComponent={
