@@ -98,7 +98,7 @@ module.exports = defineConfig(
         'error',
         ...HERMES_GAPS,
         {
-          selector: "JSXElement[openingElement.name.name!=/Text$/] > JSXText[value=/\\S/]",
+          selector: 'JSXElement[openingElement.name.name!=/Text$/] > JSXText[value=/\\S/]',
           message: 'A phone renders a string only inside Text.',
         },
         {

@@ -31,7 +31,10 @@ export function Footer(props: Pick<ViewProps, 'children' | 'onLayout'>): ReactEl
   return (
     <View
       {...props}
-      style={[tw`gap-2 border-t border-outline bg-surface px-4 pt-3`, { paddingBottom: bottom + 12 }]}
+      style={[
+        tw`gap-2 border-t border-outline bg-surface px-4 pt-3`,
+        { paddingBottom: bottom + 12 },
+      ]}
     />
   )
 }
@@ -110,7 +113,9 @@ export function Screen({
       </FooterHeightContext>
       {!!footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
-          <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottom)}>
+          <Footer
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottom)}
+          >
             {footer}
           </Footer>
         </KeyboardStickyView>

@@ -7,7 +7,15 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { Schemas } from '@/api/types'
-import { Button, EmptyState, Footer, RowGroupCell, SectionHeader, Skeleton, useHardwareBack } from '@/components/ui'
+import {
+  Button,
+  EmptyState,
+  Footer,
+  RowGroupCell,
+  SectionHeader,
+  Skeleton,
+  useHardwareBack,
+} from '@/components/ui'
 import { useSyncRefreshControl } from '@/features/sync-status'
 import { toggleElement } from '@/lib/arrays'
 import { useToday } from '@/lib/useToday'

@@ -5,7 +5,13 @@ import { computeSha256 } from './sha256'
 
 const TEMPORARY_DIRECTORY_NAME = 'temporary'
 /** Expo's modules write here and never clean up. A picked photo's copy still has its GPS tags. */
-const LIBRARY_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print']
+const LIBRARY_DIRECTORY_NAMES = [
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+]
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete()

@@ -8,7 +8,17 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { HANDOVER_SCOPES } from '@domain/sharing'
 import { foldText } from '@domain/text'
-import { ChipRow, ChoiceChip, renderFormScrollView, Row, RowGroup, RowGroupCell, SearchField, TabStrip, Text } from '@/components/ui'
+import {
+  ChipRow,
+  ChoiceChip,
+  renderFormScrollView,
+  Row,
+  RowGroup,
+  RowGroupCell,
+  SearchField,
+  TabStrip,
+  Text,
+} from '@/components/ui'
 import { useTheme } from '@/theme'
 import { HandoverContents } from '../HandoverContents'
 import { buildPreview, listUnselectedLinkedIds } from '../preview'

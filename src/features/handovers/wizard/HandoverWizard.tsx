@@ -14,7 +14,9 @@ import {
   Screen,
   ScrollScreen,
   Text,
-  useDiscardGuard, useHardwareBack } from '@/components/ui'
+  useDiscardGuard,
+  useHardwareBack,
+} from '@/components/ui'
 import { useAccount } from '@/session'
 import { useTheme } from '@/theme'
 import { startHandover } from '../mutations'

@@ -4,7 +4,15 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
 import { tallyEntries } from '@domain/inspections/summary'
-import { goBack, IconButton, ProgressBar, RecordFallbackScreen, renderFormScrollView, Screen, Text } from '@/components/ui'
+import {
+  goBack,
+  IconButton,
+  ProgressBar,
+  RecordFallbackScreen,
+  renderFormScrollView,
+  Screen,
+  Text,
+} from '@/components/ui'
 import { useLiveQuery } from '@/session'
 import { useTheme } from '@/theme'
 import { AddButton } from '../controls/AddButton'
