@@ -56,6 +56,7 @@ const IMPORT_REQUEST = {
     currency: 'GBP',
     skip_invalid_rows: true,
     skip_duplicates: true,
+    keep_invalid_values: true,
   },
 }
 const EXPORT_REQUEST = { access: MEMBERS, query: { property_id: '{property.id}' } }
