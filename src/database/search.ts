@@ -1,5 +1,8 @@
 import { foldText } from '@domain/text'
 
+/** A search that is ordered by `search_text` scans this index, which is much smaller than the rows. */
+export const SEARCH_INDEX = ['search_text', 'scope_id']
+
 /** The value of a `search_text` column. */
 export function toSearchText(...values: (string | null | undefined)[]): string {
   return foldText(values.filter(Boolean).join('\n'))

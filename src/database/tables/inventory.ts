@@ -1,7 +1,7 @@
 import { toHundredths } from '@domain/money'
 import { foldText } from '@domain/text'
 import type { Schemas } from '@/api/types'
-import { toSearchText } from '../search'
+import { SEARCH_INDEX, toSearchText } from '../search'
 import { defineTable, numberColumn, textColumn, type TableDefinition } from '../tableDefinition'
 
 /** Sorts by name, with the items that have none last, in an order that an index can serve. */
@@ -39,8 +39,9 @@ export const items = defineTable<Schemas['Item']>({
     ['scope_id', 'warranty_end'],
     ['scope_id', 'currency', 'price_hundredths'],
     ['warranty_end', 'id', 'scope_id'],
-    ['category_id'],
-    ['brand_id'],
+    ['category_id', 'scope_id'],
+    ['brand_id', 'scope_id'],
+    SEARCH_INDEX,
   ],
 })
 
@@ -51,7 +52,7 @@ export const documents = defineTable<Schemas['Document']>({
     kind: textColumn((document) => document.kind),
     created_time: textColumn((document) => document.created_at),
   },
-  indexes: [['scope_id', 'created_time']],
+  indexes: [['scope_id', 'created_time'], SEARCH_INDEX],
 })
 
 export const document_links = defineTable<Schemas['DocumentLink']>({

@@ -2,7 +2,7 @@ import { toHundredths } from '@domain/money'
 import { foldText } from '@domain/text'
 import type { Schemas } from '@/api/types'
 import { getMonth } from '@/lib/dates'
-import { toSearchText } from '../search'
+import { SEARCH_INDEX, toSearchText } from '../search'
 import { defineTable, numberColumn, textColumn } from '../tableDefinition'
 
 export const service_records = defineTable<Schemas['ServiceRecord']>({
@@ -24,7 +24,8 @@ export const service_records = defineTable<Schemas['ServiceRecord']>({
     ['date', 'id', 'scope_id'],
     ['item_id', 'date'],
     ['schedule_id', 'date'],
-    ['provider_key', 'date', 'provider'],
+    ['provider_key', 'date', 'provider', 'scope_id', 'type'],
+    SEARCH_INDEX,
     // These two cover every filter and sum of the timeline, so totals never read the rows.
     ['month', 'currency', 'type', 'scope_id', 'date', 'provider_key', 'cost_hundredths'],
     ['scope_id', 'date', 'month', 'type', 'provider_key', 'currency', 'cost_hundredths'],

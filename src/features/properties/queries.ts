@@ -104,7 +104,7 @@ export async function summarisePortfolio(
 ): Promise<PortfolioSummary | undefined> {
   const [summary] = await database.query<PortfolioSummary>(
     `select (select count(*) from properties) as propertyCount,
-       (select count(*) from items where scope_id in (select id from properties) and warranty_end between ? and ?) as expiringCount,
+       (select count(*) from items where +scope_id in (select id from properties) and warranty_end between ? and ?) as expiringCount,
        (select count(*) from service_schedules where +scope_id in (select id from properties) and next_due_date < ?) as overdueCount,
        (select count(*) from inspections where +scope_id in (select id from properties) and status = 'draft') as draftCount`,
     [today, getLastExpiringDate(today), today],

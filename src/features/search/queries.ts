@@ -14,7 +14,7 @@ export interface SearchResults {
   propertyNames: Record<string, string>
 }
 
-/** Unordered in SQL, so that the scan stops at `limit`. */
+/** In the order of `SEARCH_INDEX`, so that the scan reads only matching rows and stops at `limit`. */
 function findMatches<Name extends 'properties' | 'items' | 'documents' | 'service_records'>(
   database: DatabaseReader,
   table: Name,
@@ -22,7 +22,7 @@ function findMatches<Name extends 'properties' | 'items' | 'documents' | 'servic
   limit: number,
 ): Promise<RecordOf<Name>[]> {
   const { sql, parameters } = buildSearchCondition('search_text', query)
-  return database.list(table, `where ${sql} and +scope_id in (select id from properties) limit ?`, [
+  return database.list(table, `where ${sql} and +scope_id in (select id from properties) order by search_text limit ?`, [
     ...parameters,
     limit,
   ])
