@@ -22,10 +22,11 @@ function findMatches<Name extends 'properties' | 'items' | 'documents' | 'servic
   limit: number,
 ): Promise<RecordOf<Name>[]> {
   const { sql, parameters } = buildSearchCondition('search_text', query)
-  return database.list(table, `where ${sql} and +scope_id in (select id from properties) order by search_text limit ?`, [
-    ...parameters,
-    limit,
-  ])
+  return database.list(
+    table,
+    `where ${sql} and +scope_id in (select id from properties) order by search_text limit ?`,
+    [...parameters, limit],
+  )
 }
 
 export async function searchPortfolio(

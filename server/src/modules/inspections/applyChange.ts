@@ -6,7 +6,6 @@ import {
   createRoom,
   getNextPosition,
   listDescendants,
-  listRows,
   pickDetails,
 } from '@domain/inspections/rows'
 import type { Photo, PositionedRow, ReportContent } from '@domain/inspections/types'
@@ -119,10 +118,14 @@ function resolveRowEditTime(
     : clampEditTime(requestedTime, now)
 }
 
+function countRows({ rooms, entries, checks, photos }: ReportContent): number {
+  return rooms.length + entries.length + checks.length + photos.length
+}
+
 function applyUpsert(draft: Draft, change: RowUpsert, context: ChangeContext): void {
   const editTime = resolveRowEditTime(draft, change.id, change.updated_at, context.now)
   const content = upsertContent(draft.content, change, context)
-  const isCreate = listRows(content).length > listRows(draft.content).length
+  const isCreate = countRows(content) > countRows(draft.content)
   if (isCreate && draft.editTimes.has(change.id)) {
     throw new ApiError(409, 'conflict', `id ${change.id} belongs to a row of another table`)
   }

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 import Type, { type Static } from 'typebox'
 import { CONTENT_TABLES } from '@domain/inspections/enums'
 import { MAX_BATCH_SIZE } from '@domain/limits'
@@ -54,7 +54,7 @@ async function listAppliedWriteIds(
       and(
         eq(idempotencyKeys.user_id, user.id),
         eq(idempotencyKeys.operation, OPERATION),
-        inArray(idempotencyKeys.key, writeIds),
+        sql`${idempotencyKeys.key} = any(${sql.param(writeIds)})`,
       ),
     )
   return new Set(rows.map(({ key }) => key))
@@ -64,12 +64,11 @@ async function recordWriteIds(
   { transaction, user, now }: WriteContext,
   writeIds: string[],
 ): Promise<void> {
-  await transaction
-    .insert(idempotencyKeys)
-    .values(
-      writeIds.map((key) => ({ user_id: user.id, key, operation: OPERATION, created_at: now })),
-    )
-    .onConflictDoNothing()
+  await transaction.execute(sql`
+    insert into idempotency_keys (user_id, key, operation, created_at)
+    select ${user.id}, unnest(${sql.param(writeIds)}::text[]), ${OPERATION}, ${now}
+    on conflict do nothing
+  `)
 }
 
 export async function applyChanges(

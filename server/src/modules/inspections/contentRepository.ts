@@ -3,7 +3,7 @@ import { and, eq, getTableColumns, getTableName, sql } from 'drizzle-orm'
 import { indexById, listRows, pickContent } from '@domain/inspections/rows'
 import type { PositionedRow, ReportContent } from '@domain/inspections/types'
 import type { Queryable } from '@/database/connection'
-import { matchesAnyId } from '@/database/queries'
+import { matchesAnyId, selectRows } from '@/database/queries'
 import { ApiError } from '@/http/apiError'
 import { items } from '@/modules/items/tables'
 import { addFileReferences } from './repository'
@@ -41,16 +41,16 @@ export function assignEditTime(content: ReportContent, editTime: string): TimedC
 export function createContentSource(
   table: ContentTable,
 ): (database: Queryable, ids: string[]) => Promise<{ id: string }[]> {
-  return (database, ids) => database.select().from(table).where(matchesAnyId(table.id, ids))
+  return (database, ids) => selectRows(database, table, matchesAnyId(table.id, ids))
 }
 
 export async function loadContent(database: Queryable, id: string): Promise<TimedContent> {
   const isInDraft = (table: ContentTable) => eq(table.inspection_id, id)
   const rows = {
-    rooms: await database.select().from(inspectionRooms).where(isInDraft(inspectionRooms)),
-    entries: await database.select().from(inspectionEntries).where(isInDraft(inspectionEntries)),
-    checks: await database.select().from(inspectionChecks).where(isInDraft(inspectionChecks)),
-    photos: await database.select().from(inspectionPhotos).where(isInDraft(inspectionPhotos)),
+    rooms: await selectRows(database, inspectionRooms, isInDraft(inspectionRooms)),
+    entries: await selectRows(database, inspectionEntries, isInDraft(inspectionEntries)),
+    checks: await selectRows(database, inspectionChecks, isInDraft(inspectionChecks)),
+    photos: await selectRows(database, inspectionPhotos, isInDraft(inspectionPhotos)),
   }
   const timedRows = [...rows.rooms, ...rows.entries, ...rows.checks, ...rows.photos]
   return {

@@ -1,7 +1,6 @@
 import { and, eq, max, sql, type SQL } from 'drizzle-orm'
-import { toIsoInstant } from '@/database/columns'
 import type { Queryable } from '@/database/connection'
-import { getSingleRow, matchesAnyId } from '@/database/queries'
+import { getSingleRow, matchesAnyId, queryRows, selectRows } from '@/database/queries'
 import { isAfterCursor, toPage, type Page } from '@/http/paging'
 import type { PageQuery } from '@/http/schemas'
 import type { Item } from './schemas'
@@ -13,16 +12,6 @@ function isSelectedItem(propertyId: string, ids: string[]): SQL | undefined {
   return and(eq(items.property_id, propertyId), matchesAnyId(items.id, ids))
 }
 
-/** Runs a statement that returns whole rows. Drizzle's row mapping costs more than the query. */
-async function queryItems(database: Queryable, statement: SQL): Promise<Item[]> {
-  const { rows } = await database.execute<Item>(statement)
-  for (const row of rows) {
-    row.created_at = toIsoInstant(row.created_at)
-    row.updated_at = toIsoInstant(row.updated_at)
-  }
-  return rows
-}
-
 export async function listItemPage(
   database: Queryable,
   propertyId: string,
@@ -30,11 +19,11 @@ export async function listItemPage(
 ): Promise<Page<Item>> {
   const condition = and(eq(items.property_id, propertyId), isAfterCursor(items.id, query))
   const statement = sql`select * from items where ${condition} order by id limit ${query.limit + 1}`
-  return toPage(await queryItems(database, statement), query)
+  return toPage(await queryRows<Item>(database, statement), query)
 }
 
 export function listItemsByIds(database: Queryable, ids: string[]): Promise<Item[]> {
-  return queryItems(database, sql`select * from items where ${matchesAnyId(items.id, ids)}`)
+  return selectRows(database, items, matchesAnyId(items.id, ids))
 }
 
 export async function findItem(
@@ -43,7 +32,7 @@ export async function findItem(
   id: string,
 ): Promise<Item | undefined> {
   const statement = sql`select * from items where property_id = ${propertyId} and id = ${id}`
-  const [item] = await queryItems(database, statement)
+  const [item] = await queryRows<Item>(database, statement)
   return item
 }
 
@@ -61,7 +50,7 @@ export async function findLatestEditTime(
 
 export async function insertItem(transaction: Queryable, values: ItemValues): Promise<Item> {
   const insert = transaction.insert(items).values(values).getSQL()
-  return getSingleRow(await queryItems(transaction, sql`${insert} returning *`))
+  return getSingleRow(await queryRows<Item>(transaction, sql`${insert} returning *`))
 }
 
 export async function updateItemRow(
@@ -70,7 +59,7 @@ export async function updateItemRow(
   values: Partial<ItemValues>,
 ): Promise<Item> {
   const update = transaction.update(items).set(values).where(eq(items.id, id)).getSQL()
-  return getSingleRow(await queryItems(transaction, sql`${update} returning *`))
+  return getSingleRow(await queryRows<Item>(transaction, sql`${update} returning *`))
 }
 
 /** Returns the number of updated rows. */

@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, max, sql, type SQL } from 'drizzle-orm'
 import type { Queryable } from '@/database/connection'
-import { getSingleRow, matchesAnyId } from '@/database/queries'
+import { getSingleRow, matchesAnyId, selectRows } from '@/database/queries'
 import { isAfterCursor, toPage, type Page } from '@/http/paging'
 import type {
   ServiceAttachment,
@@ -93,7 +93,7 @@ export function listServiceRecordsByIds(
   database: Queryable,
   ids: string[],
 ): Promise<ServiceRecord[]> {
-  return database.select().from(serviceRecords).where(matchesAnyId(serviceRecords.id, ids))
+  return selectRows(database, serviceRecords, matchesAnyId(serviceRecords.id, ids))
 }
 
 export function listServiceSchedulesByIds(
