@@ -8,6 +8,8 @@ import { useTheme } from '@/theme'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
+const HEADER_HEIGHT = 56
+
 function ToastCard({
   message,
   tone,
@@ -22,7 +24,7 @@ function ToastCard({
       role="alert"
       style={[
         tw`mx-4 min-h-14 flex-row items-center gap-3 self-stretch rounded-card border border-${tone} bg-${tone}-tint px-4 py-3`,
-        { boxShadow: `0 6px 20px ${colors.scrim}` },
+        { boxShadow: `0 6px 12px -2px ${colors.scrim}` },
       ]}
     >
       <Icon icon={tone === 'success' ? CircleCheck : CircleAlert} color={tone} />
@@ -43,8 +45,17 @@ const toastConfig: ToastConfig = {
 }
 
 export function ToastHost(): ReactElement {
-  // Below the header, so that a toast never covers its buttons.
-  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + 60} />
+  const { tw } = useTheme()
+  const { top } = useSafeAreaInsets()
+  // Clipped below the header, so that a toast takes no tap from its buttons, even while sliding in.
+  return (
+    <View
+      pointerEvents="box-none"
+      style={[tw`absolute inset-0 overflow-hidden`, { top: top + HEADER_HEIGHT }]}
+    >
+      <Toast config={toastConfig} topOffset={4} />
+    </View>
+  )
 }
 
 export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
