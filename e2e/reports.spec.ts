@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto'
 import { addMember, createUser } from './support/backend'
+import { createOwnedProperty } from './support/drafts'
 import { expect, test } from './support/fixtures'
 import { readPdf } from './support/pdf'
 import {
@@ -8,6 +9,7 @@ import {
   createMoveOut,
   drawSignature,
   finaliseByApi,
+  postDraft,
   sharePdf,
   signReport,
 } from './support/reports'
@@ -87,6 +89,29 @@ test('gives every member the file that the finaliser printed', async ({ openPhon
   await addMember(report.property.id, viewer, 'viewer')
   const viewerShare = await sharePdf(await openPhone(viewer, report.path))
   expect(computeSha256(viewerShare.bytes)).toBe(computeSha256(bytes))
+})
+
+for (const [route, title] of [
+  ['finalise', 'Nothing to sign yet'],
+  ['changes', 'Nothing to compare with'],
+]) {
+  test(`explains the ${route} screen of an empty draft`, async ({ openPhone }) => {
+    const { owner, property } = await createOwnedProperty()
+    const { path } = await postDraft(owner, property, {})
+    const phone = await openPhone(owner, `${path}/${route}`)
+    await phone.expectText(title)
+    await phone.checkScreen(`reports-${route}-empty`)
+  })
+}
+
+test('keeps a signature across a restart', async ({ openPhone }) => {
+  const { user, path } = await createMoveIn()
+  const phone = await openPhone(user, `${path}/finalise`)
+  await signReport(phone)
+  await phone.getControl('Finalise report').waitFor()
+  await phone.open(`${path}/finalise`)
+  await expect(phone.page.getByRole('img', { name: 'Signature of Robin Hale' })).toBeVisible()
+  await expect(phone.getText(/has changed since it was signed/)).toBeHidden()
 })
 
 test('marks every page of a draft preview', async ({ openPhone }) => {

@@ -6,7 +6,7 @@ import { WriteBatch } from './writeBatch'
 
 type ChangeListener = (changedTables: ReadonlySet<string>) => void
 
-/** One account's records on the device. Only the sync layer writes to it. */
+/** One account's records on the device. Only the sync layer writes to its synced tables. */
 export class LocalDatabase extends DatabaseReader {
   private readonly runExclusively = pLimit(1)
   private readonly listeners = new Set<ChangeListener>()

@@ -51,6 +51,8 @@ export const schema = appSchema({
       name: 'recovery_records',
       columns: defineColumns('string', ['table_name', 'record_id', 'record', 'status']),
     }),
+    // Signatures collected before finalising. `id` is the inspection's. They are never synced.
+    tableSchema({ name: 'draft_signatures', columns: defineColumns('string', ['value']) }),
     tableSchema({ name: 'sync_state', columns: defineColumns('string', ['value']) }),
   ],
 })

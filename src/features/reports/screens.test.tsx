@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { buildDraft } from '@test/builders/drafts'
 import { buildFinalReport } from '@test/builders/reports'
 import { renderApp } from '@test/renderApp'
 import { buildProperty } from '@test/testAccount'
 import { listWrites } from '@/sync/outboxRows'
+import { findSignatures } from './finalise/storedSignatures'
 
 const VIEWER_PROPERTY = buildProperty({ role: 'viewer', permissions: ['read'] })
 
@@ -20,6 +21,7 @@ async function renderSignedDraft() {
     ]),
   )
   await act(async () => fireEvent.press(screen.getByText('Save signature')))
+  await screen.findByText('Finalise report')
   return { ...built, ...app }
 }
 
@@ -63,6 +65,14 @@ test('keeps the signatures when the disk is full', async () => {
   fireEvent.press(await screen.findByText('Finalise'))
   expect(await screen.findByText(/This phone is out of space/)).toBeOnTheScreen()
   expect(screen.getByLabelText('Signature of Robin Hale')).toBeVisible()
+})
+
+test('deletes the stored signatures once the report is final', async () => {
+  const { account, draft } = await renderSignedDraft()
+  fireEvent.press(screen.getByText('Finalise report'))
+  fireEvent.press(await screen.findByText('Finalise'))
+  await screen.findByText('View PDF')
+  await waitFor(async () => expect(await findSignatures(account.database, draft.id)).toBeNull())
 })
 
 test('does not let a viewer sign', async () => {

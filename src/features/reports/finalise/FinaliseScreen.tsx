@@ -20,12 +20,11 @@ import {
   RowGroup,
   Screen,
   ScrollScreen,
-  useDiscardGuard,
 } from '@/components/ui'
 import { usePdfActions } from '@/features/pdf'
 import { formatDate } from '@/lib/dates'
 import { usePlatform } from '@/platform/context'
-import { useAccount } from '@/session'
+import { useAccount, useLiveQuery } from '@/session'
 import { buildReportDocument } from '../documents/reportDocument'
 import { finaliseReport } from '../finalMutations'
 import { buildReport } from '../report'
@@ -35,6 +34,7 @@ import { ChangesRow } from '../views/ChangesRow'
 import { SecondVersions } from '../views/SecondVersions'
 import { SummaryCard } from '../views/SummaryCard'
 import { SignersSection } from './SignersSection'
+import { findSignatures, type Signatures } from './storedSignatures'
 import { UnratedSection } from './UnratedSection'
 import { useSigning, type Signing } from './useSigning'
 
@@ -53,7 +53,7 @@ function OutdatedNotice({
       message: t('reports.finalise.signAgainMessage'),
       confirmLabel: t('reports.finalise.signAgain'),
     })
-    if (isConfirmed) signing.clearSigners()
+    if (isConfirmed) await signing.clearSigners()
   }
 
   if (current.inspection.status === 'final')
@@ -67,18 +67,22 @@ function OutdatedNotice({
   )
 }
 
-function FinaliseForm({ current }: { current: StoredReport }): ReactElement {
+interface FinaliseFormProps {
+  current: StoredReport
+  signatures: Signatures | null
+}
+
+function FinaliseForm({ current, signatures }: FinaliseFormProps): ReactElement {
   const { t } = useTranslation()
   const account = useAccount()
   const { fileSystem, haptics } = usePlatform()
   const { previewPdf } = usePdfActions()
   const getReportPdf = useReportPdf()
-  const signing = useSigning(current)
+  const signing = useSigning(current, signatures)
   const [isSaving, setIsSaving] = useState(false)
   const { report, signers } = signing
   const { snapshot, summary } = report
   const [firstSigner, ...otherSigners] = signers
-  const allowLeaving = useDiscardGuard(signers.length > 0)
   const isFinal = current.inspection.status === 'final'
 
   async function confirmAndFinalise(allSigners: [Signer, ...Signer[]]): Promise<void> {
@@ -99,8 +103,8 @@ function FinaliseForm({ current }: { current: StoredReport }): ReactElement {
       },
     )
     haptics.playSuccess()
-    allowLeaving()
     router.dismissTo(`/inspections/${snapshot.id}`)
+    await signing.clearSigners()
     if (!isFinal)
       await getReportPdf(
         buildReport(parseSnapshot(signedText.content), signedText.content_hash),
@@ -108,7 +112,7 @@ function FinaliseForm({ current }: { current: StoredReport }): ReactElement {
       )
   }
 
-  if (isFinal && !firstSigner) return <Redirect href={`/inspections/${snapshot.id}`} />
+  if (isFinal && !firstSigner && !isSaving) return <Redirect href={`/inspections/${snapshot.id}`} />
   const footer = firstSigner ? (
     <Button
       icon={Lock}
@@ -128,6 +132,7 @@ function FinaliseForm({ current }: { current: StoredReport }): ReactElement {
     <ScrollScreen title={t('reports.finalise.title')} footer={footer}>
       <SummaryCard report={report} detail={`${snapshot.title}, ${formatDate(snapshot.date)}`} />
       {signing.isOutdated && !isSaving && <OutdatedNotice current={current} signing={signing} />}
+      <SignersSection signing={signing} />
       <UnratedSection report={report} />
       <RowGroup>
         {report.outline.isComparison && <ChangesRow inspectionId={snapshot.id} />}
@@ -138,7 +143,6 @@ function FinaliseForm({ current }: { current: StoredReport }): ReactElement {
           onPress={() => previewPdf(buildReportDocument(report))}
         />
       </RowGroup>
-      <SignersSection signing={signing} />
       <SecondVersions inspectionId={snapshot.id} />
     </ScrollScreen>
   )
@@ -148,9 +152,12 @@ export function FinaliseScreen(): ReactElement {
   const { t } = useTranslation()
   const { id } = useLocalSearchParams<{ id: string }>()
   const report = useReport(id)
+  const signatures = useLiveQuery(findSignatures, id)
   if (!report) return <RecordFallbackScreen record={report} />
+  if (signatures === undefined) return <RecordFallbackScreen record={undefined} />
   if (!report.canEdit) return <ForbiddenScreen />
-  if (listRows(report.snapshot).length > 0) return <FinaliseForm current={report} />
+  if (listRows(report.snapshot).length > 0)
+    return <FinaliseForm current={report} signatures={signatures} />
   return (
     <Screen title={t('reports.finalise.title')}>
       <EmptyState

@@ -21,7 +21,7 @@ export function SignersSection({ signing }: { signing: Signing }): ReactElement 
       confirmLabel: t('common.remove'),
       isDestructive: true,
     })
-    if (isConfirmed) removeSigner(signer)
+    if (isConfirmed) await removeSigner(signer)
   }
 
   return (

@@ -1,10 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query'
-import { useMemo, useState } from 'react'
-import type { Party, Signer, Snapshot } from '@domain/inspections/types'
+import { useMemo } from 'react'
+import type { Party, Signer } from '@domain/inspections/types'
 import { useAccount, useCurrentUser } from '@/session'
 import { getCurrentInstant } from '@/sync/account'
 import { buildReport, type Report } from '../report'
 import { collectSignature } from './collectSignature'
+import { deleteSignatures, storeSignatures, type Signatures } from './storedSignatures'
 
 export interface Signing {
   /** The draft as it was at the first signature, so that later edits cannot slip under it. */
@@ -14,20 +15,13 @@ export interface Signing {
   /** The inspector and the attendees who have not signed. */
   expectedParties: Party[]
   addSigner: (party: Party) => Promise<void>
-  removeSigner: (signer: Signer) => void
-  clearSigners: () => void
+  removeSigner: (signer: Signer) => Promise<void>
+  clearSigners: () => Promise<void>
 }
 
-interface Signatures {
-  snapshot: Snapshot
-  /** Each signer with the party that the form started from, since the name can be edited there. */
-  entries: { party: Party; signer: Signer }[]
-}
-
-export function useSigning(currentReport: Report): Signing {
+export function useSigning(currentReport: Report, signatures: Signatures | null): Signing {
   const account = useAccount()
   const user = useCurrentUser()
-  const [signatures, setSignatures] = useState<Signatures>()
   const entries = signatures?.entries ?? []
   const snapshot = signatures?.entries.length ? signatures.snapshot : currentReport.snapshot
   const report = useMemo(() => buildReport(snapshot, null), [snapshot])
@@ -40,7 +34,7 @@ export function useSigning(currentReport: Report): Signing {
     const signedParty = await collectSignature(report, party)
     if (!signedParty) return
     const signer = { ...signedParty, signed_at: getCurrentInstant(account) }
-    setSignatures({ snapshot, entries: [...entries, { party, signer }] })
+    await storeSignatures(account, { snapshot, entries: [...entries, { party, signer }] })
   }
 
   return {
@@ -50,7 +44,10 @@ export function useSigning(currentReport: Report): Signing {
     expectedParties: [inspector, ...attendees].filter(({ name }) => !signedNames.has(name)),
     addSigner,
     removeSigner: (signer) =>
-      setSignatures({ snapshot, entries: entries.filter((entry) => entry.signer !== signer) }),
-    clearSigners: () => setSignatures(undefined),
+      storeSignatures(account, {
+        snapshot,
+        entries: entries.filter((entry) => entry.signer !== signer),
+      }),
+    clearSigners: () => deleteSignatures(account, snapshot.id),
   }
 }
