@@ -205,3 +205,26 @@ test('keeps the outbox when the session expires', async () => {
   await sessionManager.signIn({ token: 'new-token', user })
   expect(await listWrites(sessionManager.state.getState().account.database)).toHaveLength(1)
 })
+
+describe('discardUnattemptedCreate', () => {
+  async function queueProperty() {
+    const context = await openSyncedAccount()
+    return { ...context, id: await createProperty(context.account, NEW_FIELDS) }
+  }
+
+  test('sends nothing for a create that no request has carried', async () => {
+    const { account, id, listSentWrites, readProperty } = await queueProperty()
+    expect(await account.outbox.discardUnattemptedCreate(id)).toBe(true)
+    await account.sync.synchronise()
+    expect(listSentWrites()).toEqual([])
+    expect(await readProperty(id)).toBeNull()
+  })
+
+  test('keeps a create whose response was lost', async () => {
+    const { account, id, server } = await queueProperty()
+    server.answerWrite = () => undefined
+    await account.sync.synchronise()
+    expect(await account.outbox.discardUnattemptedCreate(id)).toBe(false)
+    expect(await listWrites(account.database)).toHaveLength(1)
+  })
+})

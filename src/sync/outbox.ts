@@ -55,6 +55,14 @@ function toQueuedWrite(write: Write, sequence: number, editTime: string): Queued
   }
 }
 
+function omitWithDependants(
+  writes: QueuedWrite[],
+  isRoot: (write: QueuedWrite) => boolean,
+): QueuedWrite[] {
+  const dependants = new Set(findDependants(writes, isRoot))
+  return writes.filter((write) => !isRoot(write) && !dependants.has(write))
+}
+
 /** The queue of writes that the server has not confirmed. Every change of a record starts here. */
 export class Outbox {
   /** Called after the user's action has made a write ready to send. */
@@ -151,11 +159,25 @@ export class Outbox {
   /** Also discards the writes that depend on them. */
   async discard(...writeIds: string[]): Promise<void> {
     const selectedIds = new Set(writeIds)
-    await this.replaceWrites((writes) => {
-      const dependants = new Set(findDependants(writes, ({ id }) => selectedIds.has(id)))
-      return writes.filter((write) => !selectedIds.has(write.id) && !dependants.has(write))
-    })
+    await this.replaceWrites((writes) =>
+      omitWithDependants(writes, ({ id }) => selectedIds.has(id)),
+    )
     this.onQueued()
+  }
+
+  /**
+   * Discards the write that creates only `recordId`, with its dependants, if no request has carried
+   * it yet. Resolves to false when the server may have the record.
+   */
+  async discardUnattemptedCreate(recordId: string): Promise<boolean> {
+    const isMatch = ({ attempt_count, dependencies: { createdIds } }: QueuedWrite): boolean =>
+      attempt_count === 0 && createdIds.length === 1 && createdIds[0] === recordId
+    let isDiscarded = false
+    await this.replaceWrites((writes) => {
+      isDiscarded = writes.some(isMatch)
+      return omitWithDependants(writes, isMatch)
+    })
+    return isDiscarded
   }
 
   /** `transform` returns the same object for a write that it leaves unchanged. */

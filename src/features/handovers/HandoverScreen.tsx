@@ -6,9 +6,11 @@ import type { Schemas } from '@/api/types'
 import {
   Button,
   confirmAction,
+  goBack,
   RecordFallbackScreen,
   RowGroup,
   ScrollScreen,
+  showToast,
   ValueRow,
 } from '@/components/ui'
 import { useLeaveProperty } from '@/features/members'
@@ -56,12 +58,17 @@ function HandoverDetail({ handover, property, isUnsent }: HandoverDetailProps): 
   async function confirmCancellation(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('handovers.cancel.title'),
-      message: t('handovers.cancel.message', { email: handover.to_email }),
+      message: t(isUnsent ? 'handovers.cancel.unsentMessage' : 'handovers.cancel.message', {
+        email: handover.to_email,
+      }),
       confirmLabel: t('handovers.cancel.action'),
       cancelLabel: t('handovers.cancel.keep'),
       isDestructive: true,
     })
-    if (isConfirmed) await cancelHandover(account, handover)
+    if (isConfirmed && (await cancelHandover(account, handover)) === 'discarded') {
+      goBack()
+      showToast(t('handovers.cancel.discarded'))
+    }
   }
 
   function renderAction(): ReactElement | null {

@@ -42,12 +42,18 @@ export async function startHandover(
   return id
 }
 
-export function cancelHandover(account: Account, handover: Handover): Promise<void> {
+/** Resolves to `discarded` when the handover had not left the device, so that nobody is mailed. */
+export async function cancelHandover(
+  account: Account,
+  handover: Handover,
+): Promise<'discarded' | 'cancelled'> {
+  if (await account.outbox.discardUnattemptedCreate(handover.id)) return 'discarded'
   const responded_at = getCurrentInstant(account)
-  return account.outbox.enqueue({
+  await account.outbox.enqueue({
     description: t('handovers.writes.cancel', { email: handover.to_email }),
     method: 'POST',
     path: `/handovers/${handover.id}/cancel`,
     changes: [updateRecord('handovers', handover.id, { status: 'cancelled', responded_at })],
   })
+  return 'cancelled'
 }

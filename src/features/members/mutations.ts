@@ -102,13 +102,14 @@ export function changeRole(
   })
 }
 
-export function removeMember(
+export async function removeMember(
   account: Account,
   property: Property,
   membership: Membership,
 ): Promise<void> {
+  if (await account.outbox.discardUnattemptedCreate(membership.id)) return
   const name = getMemberName(membership)
-  return account.outbox.enqueue({
+  await account.outbox.enqueue({
     description: t('members.writes.remove', { name, property: property.name }),
     method: 'DELETE',
     path: getMembershipPath(membership),

@@ -52,9 +52,10 @@ export async function createReviewLink(
   return id
 }
 
-export function revokeReviewLink(account: Account, link: ReviewLink): Promise<void> {
+export async function revokeReviewLink(account: Account, link: ReviewLink): Promise<void> {
+  if (await account.outbox.discardUnattemptedCreate(link.id)) return
   const fields = { revoked_at: getCurrentInstant(account), path: null }
-  return account.outbox.enqueue({
+  await account.outbox.enqueue({
     description: t('reviews.writes.revoke', { name: link.recipient_name }),
     method: 'POST',
     path: `/review-links/${link.id}/revoke`,

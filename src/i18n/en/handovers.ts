@@ -98,7 +98,9 @@ export const handovers = {
     action: 'Cancel handover',
     title: 'Cancel this handover?',
     message: '{{email}} will be told, and will no longer be able to accept it.',
+    unsentMessage: '{{email}} won’t be able to accept it.',
     keep: 'Keep it open',
+    discarded: 'Handover cancelled before it was sent',
   },
   card: { title: 'Handover to {{email}}' },
   writes: {
