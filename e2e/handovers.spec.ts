@@ -9,6 +9,15 @@ async function enterRecipient(phone, kindPattern, recipient) {
   await phone.fill('Their email', recipient.email)
 }
 
+async function sendToNewOwner(phone, recipient) {
+  await enterRecipient(phone, /^New owner/, recipient)
+  for (const nextHeading of ['What transfers?', 'Add a message', 'Check and send']) {
+    await phone.tap('Continue')
+    await phone.expectText(nextHeading)
+  }
+  await phone.tap('Send handover')
+}
+
 async function moveBackInTime(handoverId, dayCount) {
   for (const table of ['offers', 'handovers']) {
     await queryServerDatabase(
@@ -74,12 +83,7 @@ test('acceptance 10: after 15 days it is expired and a new one can start', async
   await phone.checkScreen('handover-expired')
 
   await phone.tap('Start a new handover')
-  await enterRecipient(phone, /^New owner/, recipient)
-  for (const nextHeading of ['What transfers?', 'Add a message', 'Check and send']) {
-    await phone.tap('Continue')
-    await phone.expectText(nextHeading)
-  }
-  await phone.tap('Send handover')
+  await sendToNewOwner(phone, recipient)
   await phone.expectText('Waiting for an answer')
 
   await owner.call('POST', `${path}/members`, {
@@ -121,7 +125,10 @@ test('a tenant gets only the selection of a handover made offline', async ({ ope
   await ownerPhone.setAirplaneMode(false)
   await waitForMail(recipient.email, /is handing over Alder House/)
 
-  const phone = await openPhone(recipient, '/inbox')
+  const phone = await openPhone(recipient)
+  await phone.expectText('An invite or handover is waiting for you')
+  await phone.checkScreen('properties-empty-offer')
+  await phone.tap('An invite or handover is waiting for you')
   await phone.tap('Review and accept')
   await phone.expectText('Boiler manual')
   await phone.tap('Show all 5 items')
@@ -132,6 +139,24 @@ test('a tenant gets only the selection of a handover made offline', async ({ ope
   await phone.expectText('Combi boiler')
   await expect(phone.getText('Wall safe')).toHaveCount(0)
   expect((await owner.call('GET', path)).role).toBe('owner')
+})
+
+test('a handover that is cancelled offline never reaches the server', async ({ openPhone }) => {
+  const { owner, recipient, path } = await createParties()
+  const phone = await openPhone(owner, path)
+  await phone.expectText('Combi boiler')
+  await phone.setAirplaneMode(true)
+  await phone.tap('More actions')
+  await phone.tap(/^Hand over/)
+  await sendToNewOwner(phone, recipient)
+  await phone.tap('Cancel handover')
+  await phone.expectText('Cancel this handover?')
+  await phone.tap('Cancel handover')
+  await phone.expectText('Handover cancelled before it was sent')
+  await phone.setAirplaneMode(false)
+  await phone.open('/sync')
+  await phone.expectText('Everything is up to date')
+  expect(await recipient.call('GET', '/inbox')).toEqual({ invites: [], handovers: [] })
 })
 
 test('the sender cancels a pending handover', async ({ openPhone }) => {

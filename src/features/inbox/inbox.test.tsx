@@ -14,6 +14,12 @@ test('counts only open offers for the badge', async () => {
   expect(await countOpenOffers(account.database, new Date().toISOString())).toBe(1)
 })
 
+test('leads an account without properties to its open offer', async () => {
+  await renderApp('/', { user, records: { offers: [buildOffer(user)] } })
+  fireEvent.press(await screen.findByText('An invite or handover is waiting for you'))
+  expect(await screen.findByText('Waiting for you')).toBeVisible()
+})
+
 test('says that an offline acceptance is waiting', async () => {
   const offer = buildOffer(user)
   await renderApp(`/inbox/${offer.id}`, { user, records: { offers: [offer] } })

@@ -1,3 +1,4 @@
 export { InboxScreen } from './InboxScreen'
 export { OfferScreen } from './OfferScreen'
+export { OpenOffersBanner } from './OpenOffersBanner'
 export { useInboxBadgeCount } from './useInboxBadgeCount'

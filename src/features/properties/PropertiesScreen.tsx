@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconButton, Screen, SearchField, Skeleton } from '@/components/ui'
+import { OpenOffersBanner } from '@/features/inbox'
 import { SearchResultList } from '@/features/search'
 import { useToday } from '@/lib/useToday'
 import { useLiveQuery } from '@/session'
@@ -23,6 +24,7 @@ export function PropertiesScreen(): ReactElement {
   if (!summary?.propertyCount) {
     return (
       <Screen isTabRoot title={t('properties.title')}>
+        <View style={tw`px-4`}>{summary && <OpenOffersBanner />}</View>
         {summary ? <NoProperties /> : <Skeleton />}
       </Screen>
     )

@@ -8,6 +8,11 @@ export const inbox = {
     title: 'Expecting something?',
     message: 'Invites and handovers appear here once your email address is verified.',
   },
+  banner: {
+    open_one: 'An invite or handover is waiting for you',
+    open_other: '{{count}} invites or handovers are waiting for you',
+    unverified: 'Expecting an invite or a handover? Verify your email to see it.',
+  },
   sections: { open: 'Waiting for you', sent: 'Your handovers', past: 'Past' },
   kinds: { invite: 'Invite', handover: 'Handover' },
   from: { invite: 'Invite from {{name}}', handover: 'Handover from {{name}}' },
