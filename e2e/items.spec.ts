@@ -52,6 +52,26 @@ test('acceptance 11: deleting a category uncategorises its items', async ({ open
   await phone.expectText('Uncategorised · 2')
 })
 
+test('shows the brand as Uncategorised after it is deleted', async ({ openPhone }) => {
+  const { user, createItem } = await createInventory()
+  const item = await createItem({
+    name: 'Boiler',
+    category_name: 'Heating',
+    brand_name: 'Vaillant',
+  })
+  const phone = await openPhone(user, '/labels/brands')
+  await phone.tap(/Vaillant/)
+  await phone.tap('Delete')
+  await phone.expectText(/will show Uncategorised as its brand/)
+  await phone.tap('Delete')
+  await phone.expectText('No brands yet')
+  await phone.open(`/items/${item.id}`)
+  await phone.expectText('Uncategorised')
+  await phone.tap('Edit')
+  await phone.getControl('Save item').waitFor()
+  await phone.checkScreen('items-edit')
+})
+
 test('sends an item with every field that was added offline', async ({ openPhone }) => {
   const { user, path, listItems, listDocuments } = await createInventory()
   const phone = await openPhone(user, path)

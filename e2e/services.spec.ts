@@ -171,11 +171,22 @@ test('advances a recurring service when its work is logged', async ({ openPhone 
     .toMatchObject([{ next_due_date: '2028-01-11' }])
 })
 
+test('shows an overdue service at the top of the item that its alert opens', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone((await createPortfolio()).user, '/alerts', { now: NOW })
+  await phone.tap(/^Gas safety check/)
+  await phone.getControl('Add service record').waitFor()
+  await expect(phone.getControl(/^Gas safety check.*6 days late/s)).toBeInViewport({ ratio: 1 })
+  await phone.checkScreen('services-item-overdue')
+})
+
 test('postpones a recurring service', async ({ openPhone }) => {
   const { user, schedule, list } = await createServicedBoiler()
   const phone = await openPhone(user, `/services/schedules/${schedule.id}`, { now: NOW })
   await phone.tap('Edit')
   await phone.chooseDate('Next due', '2027-03-01')
+  await phone.checkScreen('services-schedule-edit')
   await phone.tap('Save recurring service')
   await expect
     .poll(() => list('service-schedules'))

@@ -21,7 +21,11 @@ import {
   UpdatedAt,
 } from '@/components/ui'
 import { confirmDeletion, deleteItem } from '@/features/items'
-import { ItemServiceSection, useShareItemSheet } from '@/features/service-history'
+import {
+  ItemScheduleSection,
+  ItemServiceSection,
+  useShareItemSheet,
+} from '@/features/service-history'
 import { useSyncRefreshControl } from '@/features/sync-status'
 import { useAccount, useLiveQuery } from '@/session'
 import { listUnsentIds } from '@/sync/queries'
@@ -86,6 +90,7 @@ function LoadedItemScreen({ item, property, documents }: ItemDetail): ReactEleme
       }
     >
       <ItemHeading item={item} />
+      <ItemScheduleSection itemId={item.id} period="due" />
       <WarrantyCard item={item} onEdit={canEdit ? openEditor : undefined} />
       <ItemFacts item={item} property={property} />
       <ItemServiceSection item={item} />

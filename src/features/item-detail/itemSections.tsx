@@ -40,6 +40,9 @@ export function ItemFacts({ item, property }: Omit<ItemDetail, 'documents'>): Re
   return (
     <>
       <RowGroup>
+        {item.brand_name ? null : (
+          <ValueRow label={t('labels.brands.field')} value={t('labels.brands.none')} />
+        )}
         {item.serial ? (
           <ValueRow label={t('items.fields.serial')} value={item.serial} isFigure />
         ) : null}

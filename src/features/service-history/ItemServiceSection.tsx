@@ -4,13 +4,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, Card, Row, RowGroup, SectionHeader, Text } from '@/components/ui'
 import { formatTotals } from '@/lib/money'
-import { useToday } from '@/lib/useToday'
 import { useLiveQuery } from '@/session'
+import { ItemScheduleSection } from './ItemScheduleSection'
 import { findItemServices, listItemRecords } from './queries'
 import { RecordRow } from './RecordRow'
 import { RepairCostCard } from './RepairCostCard'
 import { canEditRecords } from './rules'
-import { ScheduleRow } from './ScheduleRow'
 import { sumCosts } from './spend'
 import type { Item } from './types'
 
@@ -19,12 +18,10 @@ const MAX_RECORD_ROW_COUNT = 5
 /** Sibling blocks for the column of a `ScrollScreen`. */
 export function ItemServiceSection({ item }: { item: Item }): ReactElement | null {
   const { t } = useTranslation()
-  const today = useToday()
   const services = useLiveQuery(findItemServices, item.id)
   const records = useLiveQuery(listItemRecords, item.id)
   if (!services || !records) return null
 
-  const { schedules, property } = services
   const total = formatTotals(sumCosts(records))
   const repairs = records.filter((record) => record.type === 'repair')
   const timelineLabel =
@@ -34,16 +31,7 @@ export function ItemServiceSection({ item }: { item: Item }): ReactElement | nul
 
   return (
     <>
-      {schedules.length > 0 && (
-        <>
-          <SectionHeader title={t('services.item.nextService')} />
-          <RowGroup>
-            {schedules.map((schedule) => (
-              <ScheduleRow key={schedule.id} schedule={schedule} today={today} />
-            ))}
-          </RowGroup>
-        </>
-      )}
+      <ItemScheduleSection itemId={item.id} period="later" />
       <SectionHeader
         title={t('services.history')}
         detail={total && t('services.item.total', { amount: total })}
@@ -66,7 +54,7 @@ export function ItemServiceSection({ item }: { item: Item }): ReactElement | nul
         </RowGroup>
       )}
       {repairs.length > 0 && <RepairCostCard item={item} repairs={repairs} />}
-      {canEditRecords(property) && (
+      {canEditRecords(services.property) && (
         <RowGroup>
           <Row
             icon={CalendarSync}

@@ -1,4 +1,5 @@
 export { DueScreen } from './DueScreen'
+export { ItemScheduleSection } from './ItemScheduleSection'
 export { ItemServiceSection } from './ItemServiceSection'
 export { EditRecordScreen, NewRecordScreen } from './recordFormScreens'
 export { RecordScreen } from './RecordScreen'

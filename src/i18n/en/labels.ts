@@ -19,16 +19,16 @@ export const labels = {
   brands: {
     title: 'Brands',
     field: 'Brand',
-    none: 'No brand',
+    none: 'Uncategorised',
     add: 'Add brand',
     emptyTitle: 'No brands yet',
     emptyMessage: 'Brands that you add to items are collected here, ready for next time.',
     usage_zero: 'No items',
     usage_one: '1 item',
     usage_other: '{{count, number}} items',
-    deleteMessage_one: '1 item will have no brand. The item itself is kept.',
+    deleteMessage_one: '1 item will show Uncategorised as its brand. The item itself is kept.',
     deleteMessage_other:
-      '{{count, number}} items will have no brand. The items themselves are kept.',
+      '{{count, number}} items will show Uncategorised as their brand. The items themselves are kept.',
   },
   property_groups: {
     title: 'Groups',
