@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router'
-import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react'
+import { useEffect, useImperativeHandle, useReducer, type ReactElement } from 'react'
 import type { Camera, ViewfinderProps } from '@/platform/types'
 import { drawReceipt } from '../drawings/receipt'
 import { drawRoom } from '../drawings/room'
@@ -25,13 +25,13 @@ function getNextImage(pathname: string): string {
 
 function Viewfinder({ ref, isTorchOn, onReady, onBarcode }: ViewfinderProps): ReactElement {
   const pathname = usePathname()
-  const [image, setImage] = useState(() => getNextImage(pathname))
+  const [, rerender] = useReducer((renderCount: number) => renderCount + 1, 0)
   useEffect(() => onBarcode && subscribeToDevice('barcode', onBarcode), [onBarcode])
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       const uri = getNextImage(pathname)
       captureCount++
-      setImage(getNextImage(pathname))
+      rerender()
       return uri
     },
   }))
@@ -39,7 +39,7 @@ function Viewfinder({ ref, isTorchOn, onReady, onBarcode }: ViewfinderProps): Re
   return (
     <img
       alt=""
-      src={image}
+      src={getNextImage(pathname)}
       onLoad={onReady}
       style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover', filter }}
     />

@@ -74,6 +74,14 @@ test('saves the other reading of an ambiguous date', async () => {
   expect(await saveItems(account)).toMatchObject([{ purchase_date: '2026-04-01' }])
 })
 
+test('asks for the property when saving without one', async () => {
+  const flat = buildProperty({ name: 'Flat 3B' })
+  await openScan({}, [buildProperty(), flat])
+  fireEvent.press(await screen.findByText('Save item and receipt'))
+  fireEvent.press(await screen.findByText(flat.name))
+  expect(await screen.findByText('Saved to Flat 3B')).toBeVisible()
+})
+
 test('does not offer a property where the user is a viewer', async () => {
   await openScan({}, [buildProperty({ role: 'viewer', permissions: ['read'] })])
   expect(await screen.findByText('Add a property')).toBeVisible()

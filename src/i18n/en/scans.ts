@@ -70,6 +70,7 @@ export const scans = {
     numberedItem: 'Item {{number}}',
     property: 'Property',
     addProperty: 'Add a property',
+    addPropertyFirst: 'Add a property to save it in',
     noProperty: 'Items belong to a property that you can edit. Add one first.',
     chooseProperty: 'Choose a property',
     chooseLine: 'Tick at least one line',

@@ -2,14 +2,28 @@ import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import { useEffect, type ReactElement } from 'react'
 import { useController, useFormContext } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import type { Schemas } from '@/api/types'
 import { Button, chooseOption, Field, PickerField } from '@/components/ui'
+import { t } from '@/i18n'
 import type { ReviewInput } from './reviewValues'
+
+export function chooseProperty(
+  properties: Schemas['Property'][],
+  selectedId?: string,
+): Promise<string | undefined> {
+  return chooseOption({
+    title: t('scans.review.chooseProperty'),
+    options: properties.map(({ id, name, address }) => ({
+      value: id,
+      label: name,
+      detail: address,
+    })),
+    selectedValue: selectedId,
+  })
+}
 
 /** `properties` are those that the user may add items to. */
 export function PropertyField({ properties }: { properties: Schemas['Property'][] }): ReactElement {
-  const { t } = useTranslation()
   const { control, setValue } = useFormContext<ReviewInput>()
   const { field, fieldState } = useController({ control, name: 'property_id' })
   const property = properties.find(({ id }) => id === field.value)
@@ -23,12 +37,7 @@ export function PropertyField({ properties }: { properties: Schemas['Property'][
   }, [availableId, field.value, setValue])
 
   async function openPicker(): Promise<void> {
-    const options = properties.map(({ id, name, address }) => ({
-      value: id,
-      label: name,
-      detail: address,
-    }))
-    const id = await chooseOption({ title: label, options, selectedValue: field.value })
+    const id = await chooseProperty(properties, field.value)
     if (id) field.onChange(id)
   }
 

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
+import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { FormProvider, useFieldArray, useForm, useWatch, type FieldErrors } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -23,7 +24,7 @@ import type { Extraction, Scan } from '../types'
 import { DuplicateBanner } from './DuplicateBanner'
 import { ItemDetailFields, NameField, PriceField } from './ItemFields'
 import { LineChooser } from './LineChooser'
-import { getOnlyPropertyId, PropertyField } from './PropertyField'
+import { chooseProperty, getOnlyPropertyId, PropertyField } from './PropertyField'
 import { PurchaseDateField } from './PurchaseDateField'
 import { ReviewSummary } from './ReviewSummary'
 import {
@@ -44,12 +45,8 @@ interface ReviewFormProps {
 }
 
 /** These fields cannot take the focus, so their errors may be scrolled out of view. */
-function announceError({
-  items,
-  property_id: propertyId,
-  warranty,
-}: FieldErrors<ReviewInput>): void {
-  const error = items?.root ?? (items?.message ? items : (warranty?.endDate ?? propertyId))
+function announceError({ items, warranty }: FieldErrors<ReviewInput>): void {
+  const error = items?.root ?? (items?.message ? items : warranty?.endDate)
   if (error?.message) showToast(error.message, 'error')
 }
 
@@ -79,6 +76,14 @@ export function ReviewForm({ scan, extraction, properties }: ReviewFormProps): R
     haptics.playSuccess()
   }, announceError)
 
+  // The property field is usually out of view, so saving asks for a missing property.
+  async function saveScan(): Promise<void> {
+    const propertyId = values.property_id || (await chooseProperty(properties))
+    if (!propertyId) return
+    form.setValue('property_id', propertyId)
+    await submitForm()
+  }
+
   function toggleLine(lineIndex: number): void {
     const index = items.findIndex((item) => item.lineIndex === lineIndex)
     if (index >= 0) remove(index)
@@ -102,10 +107,17 @@ export function ReviewForm({ scan, extraction, properties }: ReviewFormProps): R
         title={t('scans.review.title')}
         actions={<DeleteScanButton scan={scan} onConfirm={allowLeaving} />}
         footer={
-          <Button
-            label={t('scans.review.save', { count: Math.max(1, items.length) })}
-            onPress={submitForm}
-          />
+          properties.length > 0 ? (
+            <Button
+              label={t('scans.review.save', { count: Math.max(1, items.length) })}
+              onPress={saveScan}
+            />
+          ) : (
+            <Button
+              label={t('scans.review.addPropertyFirst')}
+              onPress={() => router.push('/properties/new')}
+            />
+          )
         }
       >
         <ReviewSummary scan={scan} extraction={extraction} warningCount={countWarnings(warnings)} />
