@@ -1,3 +1,4 @@
+import { queryServerDatabase } from './support/backend'
 import { expect, test } from './support/fixtures'
 import { createReview, NOTES, submitComment } from './support/reviews'
 import { checkScreen } from './support/screens'
@@ -43,6 +44,31 @@ test('recognises the PDF that it offers', async ({ browser, page }) => {
   await page.getByRole('button', { name: 'Check this PDF' }).click()
   await expect(page.getByRole('heading', { name: 'This is the PDF on record' })).toBeVisible()
   await checkScreen(page, 'review-page-pdf-check')
+})
+
+test('leads back to the read-only report when the review ends during a comment', async ({
+  browser,
+  page,
+}) => {
+  const { url, link } = await createReview(browser)
+  await page.goto(url)
+  await page.getByLabel('Comment on 1.5 Sofa', { exact: true }).click()
+  await page.getByLabel('Your comment on 1.5 Sofa').fill('The seam was already loose.')
+  await queryServerDatabase('update review_links set expires_at = created_at where id = $1', [
+    link.id,
+  ])
+  await page.getByRole('button', { name: 'Send comment' }).click()
+  await expect(page.getByRole('heading', { name: 'The review has ended' })).toBeVisible()
+  await checkScreen(page, 'review-page-ended')
+  await page.getByRole('link', { name: 'Back to the report' }).click()
+  await expect(page.getByText('Read-only')).toBeVisible()
+  await checkScreen(page, 'review-page-read-only')
+})
+
+test('explains an unknown link', async ({ page }) => {
+  await page.goto(`${process.env.E2E_API_URL}/review/unknown`)
+  await expect(page.getByRole('heading', { name: 'This link does not work' })).toBeVisible()
+  await checkScreen(page, 'review-page-unknown')
 })
 
 test.describe('without JavaScript', () => {

@@ -75,6 +75,22 @@ test('shows a comment beside its entry, and the reply on the page', async ({
   }).toPass()
 })
 
+test('leads from the list of reports to a comment on the final report', async ({
+  browser,
+  page,
+  openPhone,
+}) => {
+  const { owner, property, url } = await createReview(browser)
+  await page.goto(url)
+  await submitComment(page, '1.5 Sofa', 'The seam was already loose.')
+  const phone = await openPhone(owner, `/properties/${property.id}?tab=inspections`)
+  await phone.expectText('1 comment')
+  await phone.checkScreen('reviews-report-card')
+  await phone.tap(/^Move-out report/)
+  await phone.expectText('The seam was already loose.')
+  await phone.checkScreen('reviews-final-report')
+})
+
 test('revokes a link', async ({ browser, page, openPhone }) => {
   const { owner, screenPath, url } = await createReview(browser)
   const phone = await openPhone(owner, screenPath)

@@ -84,7 +84,7 @@ export function listStateCounts({ countsByState }: EntryTally): Status[] {
   }))
 }
 
-export function getCheckStatus({ check, unreturnedCount }: OutlineCheck): Status | null {
+export function getCheckStatus({ check, before, unreturnedCount }: OutlineCheck): Status | null {
   if (check.kind === 'meter') {
     return check.reading === null ? { label: 'Not read', tone: 'secondary' } : null
   }
@@ -93,7 +93,9 @@ export function getCheckStatus({ check, unreturnedCount }: OutlineCheck): Status
     return { label: TEST_RESULT_LABELS[result], tone: TEST_RESULT_TONES[result] }
   }
   if (unreturnedCount > 0) return { label: `${unreturnedCount} not returned`, tone: 'danger' }
-  return check.returned_count === null ? null : { label: 'All returned', tone: 'success' }
+  if (check.returned_count !== null) return { label: 'All returned', tone: 'success' }
+  const issuedCount = check.issued_count ?? before?.issued_count ?? null
+  return issuedCount === null ? { label: 'Not counted', tone: 'secondary' } : null
 }
 
 function formatReading(reading: string | null, unit: string | null): string | null {

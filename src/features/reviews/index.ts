@@ -1,6 +1,7 @@
 export { EntryComments } from './EntryComments'
 export { loadReviewAddendum, type AddendumReview, type CommentThread } from './queries'
 export { ReplyScreen } from './ReplyScreen'
+export { ReviewChips } from './ReviewChips'
 export { ReviewScreen } from './ReviewScreen'
 export { ReviewSummaryRow } from './ReviewSummaryRow'
 export { SendReviewScreen } from './SendReviewScreen'

@@ -68,7 +68,7 @@ export const inspections = {
   download: {
     progress: 'Saving earlier photos to this phone: {{done}} of {{total}}',
     complete_one: 'The earlier photo is on this phone, ready for no signal.',
-    complete_other: 'All {{count}} earlier photos are on this phone, ready for no signal.',
+    complete_other: 'The {{count}} earlier photos are on this phone, ready for no signal.',
     incomplete_one: '1 earlier photo is not on this phone yet. Connect, then tap to get it.',
     incomplete_other:
       '{{count}} earlier photos are not on this phone yet. Connect, then tap to get them.',

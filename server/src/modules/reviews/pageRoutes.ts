@@ -57,9 +57,11 @@ export const reviewPageRoutes: FastifyPluginAsyncTypebox = async (app) => {
     if (clientLimit) await consumeRateLimit(dependencies.database, clientLimit, request.ip, now)
   })
 
-  app.setErrorHandler((error: FastifyError, request, reply) => {
+  app.setErrorHandler<FastifyError, { Params: { token?: string } }>((error, request, reply) => {
     const { code } = prepareErrorReply(error, request, reply)
-    return sendPage(reply, renderErrorPage(code, request.body))
+    const token = encodeURIComponent(request.params.token ?? '')
+    const paths = getPagePaths(dependencies.configuration, token)
+    return sendPage(reply, renderErrorPage(paths, code, request))
   })
 
   function redirectToReport(reply: FastifyReply, token: string, anchor: string): FastifyReply {

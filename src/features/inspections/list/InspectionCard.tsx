@@ -5,6 +5,7 @@ import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card, IconTile, ProgressBar, StatusChip, Text } from '@/components/ui'
+import { ReviewChips } from '@/features/reviews'
 import { formatDate } from '@/lib/dates'
 import { joinDetails } from '@/lib/text'
 import { useSyncStatus } from '@/session'
@@ -78,6 +79,7 @@ export const InspectionCard = memo(function InspectionCard({
           <Text variant="caption">{progress}</Text>
         </View>
       )}
+      {inspection.status === 'final' && <ReviewChips inspectionId={inspection.id} />}
       {isUnsent && isOffline && (
         <View style={tw`flex-row`}>
           <StatusChip tone="warning" icon={CloudOff} label={t('common.waitingForConnection')} />

@@ -26,8 +26,11 @@ function ChangesPreview({ report }: { report: Report }): ReactElement {
   const costliestChanges = [...changes]
     .sort((first, second) => Number(second.entry.cost) - Number(first.entry.cost))
     .slice(0, PREVIEW_COUNT)
+  // An entry that was not inspected counts as neither changed nor unchanged.
+  const hasUnratedEntries = report.summary.countsByState.not_inspected > 0
   return (
     <>
+      {hasUnratedEntries && <ChipList statuses={listStateCounts(report.summary)} />}
       <PreviewHeader title={t('reports.changes.heading')} total={changes.length} />
       {costliestChanges.map((change) => (
         <ChangeCard key={change.entry.id} report={report} change={change}>

@@ -1,3 +1,4 @@
+import type { FastifyRequest } from 'fastify'
 import type { ErrorCode } from '@domain/errorCodes'
 import { html } from '@domain/html'
 import { MAX_COMMENT_LENGTH } from '@domain/reviews'
@@ -38,14 +39,21 @@ function findTypedComment(form: unknown): string | undefined {
   return hasBody && typeof form.body === 'string' ? form.body.trim() : undefined
 }
 
-/** Repeats the comment in `form`, if it has one, so that the typed text is not lost. */
-export function renderErrorPage(code: ErrorCode, form: unknown): PageContent {
+/** Repeats the comment in `request`, if it has one, so that the typed text is not lost. */
+export function renderErrorPage(
+  { reportPath, assetsPath }: PagePaths,
+  code: ErrorCode,
+  request: Pick<FastifyRequest, 'method' | 'body'>,
+): PageContent {
   const { title, text } = ERROR_MESSAGES[code] ?? FALLBACK_MESSAGE
-  const comment = findTypedComment(form)
+  const comment = findTypedComment(request.body)
+  const isFromReport = request.method === 'POST' && code !== 'not_found'
   return {
     title,
+    styles: buildStyles(assetsPath),
     body: html`<section class="card centred"><h1>${title}</h1><p>${text}</p></section>
-      ${comment && html`<section class="card"><h2>Your comment was not sent</h2><p dir="auto" style="white-space:pre-wrap">${comment}</p></section>`}`,
+      ${comment && html`<section class="card"><h2>Your comment was not sent</h2><p dir="auto" style="white-space:pre-wrap">${comment}</p></section>`}
+      ${isFromReport && html`<div class="actions"><a class="button" href="${reportPath}">Back to the report</a></div>`}`,
   }
 }
 
