@@ -79,6 +79,8 @@ test.describe('signing in', () => {
     const phone = await openPhone()
     await phone.fill('Email', email)
     await phone.tap('Forgot password?')
+    await phone.getControl('Send code').waitFor()
+    await phone.checkScreen('auth-forgot-password')
     await phone.tap('Send code')
     await phone.fill('6-digit code', await readCode(email))
     await phone.fill('New password', NEW_PASSWORD)

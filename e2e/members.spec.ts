@@ -125,3 +125,16 @@ test('a member leaves a property', async ({ openPhone }) => {
   await phone.expectText('Nothing waiting for you')
   await phone.checkScreen('inbox-empty')
 })
+
+test('invites someone to a group from the list of properties', async ({ openPhone }) => {
+  const { owner, recipient, path } = await createParties()
+  const group = await owner.call('POST', '/groups', { name: 'Riverside' })
+  await owner.call('PUT', `${path}/preferences`, { group_id: group.id })
+  const phone = await openPhone(owner)
+  await phone.tap('Riverside')
+  await phone.tap('Invite someone to this group')
+  await phone.fill('Their email', recipient.email)
+  await phone.checkScreen('members-invite-from-group')
+  await phone.tap('Send invite')
+  await waitForMail(recipient.email)
+})

@@ -33,6 +33,13 @@ test('filters the list by a named group', async ({ openPhone }) => {
   await phone.checkScreen('properties-group')
 })
 
+test('lists the groups in Profile', async ({ openPhone }) => {
+  const phone = await openPhone(landlord, '/profile')
+  await phone.tap(/^Groups/)
+  await phone.expectText('Riverside')
+  await phone.checkScreen('labels-groups')
+})
+
 test('explains a filter that matches nothing', async ({ openPhone }) => {
   const phone = await openPhone(landlord)
   await phone.tap('Mine')

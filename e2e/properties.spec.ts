@@ -66,6 +66,7 @@ test('keeps an edit that the server refuses, and shows why', async ({ openPhone 
   await phone.tap('More actions')
   await phone.tap('Edit property')
   await phone.fill('Notes', 'Stopcock is under the sink')
+  await phone.checkScreen('property-edit')
   await phone.tap('Save property')
   await queryServerDatabase("update memberships set role = 'viewer' where user_id = $1", [
     manager.id,
@@ -110,4 +111,12 @@ test('says when a property was removed by someone else', async ({ openPhone }) =
   await phone.synchronise()
   await phone.expectText('This is no longer here')
   await phone.checkScreen('record-removed')
+})
+
+test('leads from an unknown link to the list', async ({ openPhone }) => {
+  const phone = await openPhone(await createUser(), '/unknown')
+  await phone.expectText('This is no longer here')
+  await phone.checkScreen('route-not-found')
+  await phone.tap('Go back')
+  await phone.expectText('Add your first property')
 })
