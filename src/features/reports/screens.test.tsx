@@ -68,7 +68,9 @@ test('keeps the signatures when the disk is full', async () => {
 })
 
 test('deletes the stored signatures once the report is final', async () => {
-  const { account, draft } = await renderSignedDraft()
+  const { account, draft, platform } = await renderSignedDraft()
+  // Jest has no font files, so the print that follows is left pending.
+  jest.spyOn(platform.fileSystem, 'readBase64').mockReturnValue(new Promise(() => {}))
   fireEvent.press(screen.getByText('Finalise report'))
   fireEvent.press(await screen.findByText('Finalise'))
   await screen.findByText('View PDF')
