@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { unzipSync } from 'fflate'
-import { queryServerDatabase } from './support/backend'
+import { addMember, createUser, queryServerDatabase } from './support/backend'
 import { expect, test } from './support/fixtures'
-import { createMoveIn, finaliseByApi } from './support/reports'
+import { confirmFinalise, createMoveIn, finaliseByApi, signReport } from './support/reports'
 
 const PULL_PATTERN = '**/sync/pull'
 
@@ -44,4 +44,28 @@ test('exports what a restored server lacks before it is discarded', async ({ ope
   await phone.tap('Discard')
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click()
   await phone.expectText('Everything is up to date')
+})
+
+test('keeps a signed report that was refused, and sends it when access returns', async ({ openPhone }) => {
+  const { user, property, path } = await createMoveIn()
+  const editor = await createUser()
+  const setRole = (role) =>
+    queryServerDatabase('update memberships set role = $1 where user_id = $2', [role, editor.id])
+  await addMember(property.id, editor, 'editor')
+  const phone = await openPhone(editor, `${path}/finalise`)
+  await phone.tap(/Preview PDF/)
+  await phone.getControl('Share PDF').waitFor()
+  await phone.tap('Back')
+  await phone.setAirplaneMode(true)
+  await signReport(phone)
+  await confirmFinalise(phone)
+  await setRole('viewer')
+  await phone.setAirplaneMode(false)
+  await phone.open('/sync')
+  await phone.expectText('The signed report and its photos are safe on this phone.')
+  await phone.checkScreen('sync-refused-report')
+
+  await setRole('editor')
+  await phone.getControl('Apply again').first().click()
+  await expect.poll(async () => (await user.call('GET', path)).status).toBe('final')
 })

@@ -63,6 +63,22 @@ export function assertNoRepeatedEdits(history) {
   }
 }
 
+/** A photo that reached the server stays in a draft or a signed report until someone deletes it. */
+export function assertPhotosSurvive(history, devices) {
+  const deletedIds = new Set(
+    devices.flatMap(({ intents }) => intents.filter(({ isDelete }) => isDelete).map(({ id }) => id)),
+  )
+  const latestVersions = new Map(history.map((row) => [`${row.table_name} ${row.record.id}`, row.record]))
+  const currentText = JSON.stringify([...latestVersions.values()].filter((record) => !record.is_deleted))
+  const photos = history.filter(({ table_name }) => table_name === 'inspection_photos')
+  for (const [storageKey, versions] of groupBy(photos, ({ record }) => record.storage_key)) {
+    const isDeleted = versions.some(({ record }) =>
+      [record.parent_id, record.inspection_id, record.property_id].some((id) => deletedIds.has(id)),
+    )
+    assert.ok(isDeleted || currentText.includes(storageKey), `Photo ${storageKey} was lost`)
+  }
+}
+
 function isApplied({ id, token, fields }, history) {
   if (!fields) return history.some(({ text }) => text.includes(token))
   return history.some(
@@ -106,7 +122,8 @@ export async function assertNoFalseConflicts(device, otherDevices, history) {
   const otherIntents = otherDevices.flatMap(({ intents }) => intents)
   const hasHandover = history.some(({ record }) => record.received_property_id)
   const otherIds = new Set(otherIntents.map(({ id }) => id))
-  for (const write of await listWrites(device.account.database, "error_code = 'stale_write'")) {
+  const writes = [...(await listShownWrites(device)), ...device.discardedWrites, ...device.retriedWrites]
+  for (const write of writes.filter(({ error_code }) => error_code === 'stale_write')) {
     // Accepting a handover changes the property's memberships.
     if (hasHandover && write.path.includes('/members/')) continue
     const isContested = write.dependencies.changedIds.some((id) => otherIds.has(id))

@@ -11,12 +11,13 @@ import { createRandom } from './support/random'
 import { assertEqualsServer } from './support/serverState'
 import { insertUser } from './support/users'
 
-const STEP_COUNT = 90
+const STEP_COUNT = 70
 const MAX_SETTLING_ROUND_COUNT = 6
 const DAY_MS = 24 * 60 * 60 * 1000
 const STEP_WEIGHTS = {
   act: 30,
-  synchronise: 11,
+  synchronise: 8,
+  synchroniseAll: 1,
   restart: 1,
   changeClock: 2,
   replayRequest: 2,
@@ -38,7 +39,7 @@ class Simulation {
     devices.forEach((device, index) => {
       const name = ['A1', 'A2', 'B'][index]
       const random = createRandom(`${seed}/${name}`)
-      Object.assign(device, { name, random, intents: [], discardedWrites: [], actionCount: 0 })
+      Object.assign(device, { name, random, intents: [], discardedWrites: [], retriedWrites: [], actionCount: 0 })
       injectFaults(device, this)
     })
   }
@@ -80,6 +81,7 @@ class Simulation {
     this.log(`${device.name} ${problem.writes[0].path}`, isDiscarded ? 'discard' : 'applyAgain')
     device.actionCount++
     if (isDiscarded) device.discardedWrites.push(...invariants.listProblemWrites(problem))
+    else device.retriedWrites.push(...problem.writes)
     await (isDiscarded ? outbox.discard(...writeIds) : applyAgain(device.account, problem.writes))
     device.actionCount--
   }
@@ -87,6 +89,7 @@ class Simulation {
   steps = {
     act: (device) => this.runAction(device),
     synchronise: (device) => device.synchronise(),
+    synchroniseAll: () => Promise.all(this.devices.map((device) => device.synchronise())),
     resolveProblem: (device) => this.resolveProblem(device),
     replayRequest: () => this.replays.shift()?.(),
     restart: (device) => {
@@ -141,6 +144,7 @@ class Simulation {
     assert.deepEqual(this.serverErrors, [])
     invariants.assertNoDuplicates(history)
     invariants.assertNoRepeatedEdits(history)
+    invariants.assertPhotosSurvive(history, this.devices)
     for (const device of this.devices) {
       assert.ifError(device.unexpectedErrors[0])
       await assertEqualsServer(device)

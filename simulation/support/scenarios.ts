@@ -1,6 +1,7 @@
 import { startHandover } from '../../src/features/handovers/mutations'
 import { answerOffer } from '../../src/features/inbox/mutations'
 import { createItem } from '../../src/features/items/mutations'
+import { sendInvite } from '../../src/features/members/mutations'
 import { addDraft, addProperty } from './records'
 
 /** A device that has sent one property. */
@@ -28,13 +29,19 @@ export function offerProperty(sender, property, recipient) {
   return startHandover(sender.account, property, { ...fields, to_email: recipient.user.email })
 }
 
-/** Leaves the recipient's acceptance in the outbox. */
-export async function queueAcceptance(sender, property, recipient) {
-  await offerProperty(sender, property, recipient)
+/** Sends the sender's offer, and leaves the recipient's acceptance in the outbox. */
+export async function queueAcceptance(sender, recipient) {
   await sender.synchronise()
   await recipient.synchronise()
   const [offer] = await recipient.account.database.list('offers')
   await answerOffer(recipient.account, offer, 'accept')
+}
+
+export async function shareProperty(owner, property, colleague) {
+  const fields = { role: 'editor', message: null, groupName: null }
+  await sendInvite(owner.account, { ...fields, email: colleague.user.email, properties: [property] })
+  await queueAcceptance(owner, colleague)
+  await colleague.synchronise()
 }
 
 export async function downloadBytes({ account, fileSystem }, storageKey) {

@@ -11,7 +11,7 @@ import { createSchedule } from '../../src/features/service-history/scheduleMutat
 import { discardCopies, uploadCopies } from '../../src/features/sync-status/mutations'
 import { assertConverges } from '../support/fixture'
 import { addEntryPhoto, addProperty, photoBytes, savePhoto, signDraft } from '../support/records'
-import { addItem, downloadBytes, openDraft, openOwner } from '../support/scenarios'
+import { addItem, downloadBytes, openDraft, openOwner, shareProperty } from '../support/scenarios'
 import { pullServerRecords } from '../support/serverState'
 
 const BACKUP = 'The backup is made here'
@@ -215,6 +215,19 @@ export const scenarios = {
     await uploadOffer(outdatedDevice)
     await uploadOffer(device)
     assert.equal((await device.account.database.find('items', item.id)).notes, 'Newer')
+  },
+
+  async *"a colleague's upload does not take over a lost property"(fixture) {
+    const [owner, colleague] = [await fixture.openDevice(), await fixture.openDevice()]
+    yield BACKUP
+    await shareProperty(owner, await addProperty(owner), colleague)
+    yield RESTORE
+    await colleague.synchronise()
+    await uploadCopies(colleague.account)
+    await assertConverges(colleague)
+    await uploadOffer(owner)
+    const properties = await owner.account.database.list('properties')
+    assert.deepEqual(properties.map(({ role }) => role), ['owner'])
   },
 
   async *'an edit that was made after the restore is not overwritten'(fixture) {

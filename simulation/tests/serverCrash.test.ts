@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { assertConverges, setUpBackend } from '../support/fixture'
 import { addEntryPhoto, photoBytes, signDraft } from '../support/records'
-import { downloadBytes, openDraft, openOwner, queueAcceptance } from '../support/scenarios'
+import { downloadBytes, offerProperty, openDraft, openOwner, queueAcceptance } from '../support/scenarios'
 
 const fixture = setUpBackend()
 
@@ -53,7 +53,8 @@ test('records a signed report once when the server is killed during the finalise
 test('keeps exactly one owner when the server is killed during a handover', async () => {
   const { device: sender, property } = await openOwner(fixture)
   const recipient = await fixture.openDevice()
-  await queueAcceptance(sender, property, recipient)
+  await offerProperty(sender, property, recipient)
+  await queueAcceptance(sender, recipient)
   const listOwners = () =>
     fixture.query("select user_id from memberships where property_id = $1 and role = 'owner'", [
       property.id,

@@ -27,8 +27,6 @@ export const IS_OFFERED = "status in ('missing', 'outdated')"
 /** These state who has access, which the server alone decides. */
 const ACCESS_TABLES: TableName[] = ['users', 'memberships', 'offers', 'handovers', 'review_links']
 
-const NO_CHANGES: RecordState[] = []
-
 export async function listCopies(
   database: DatabaseReader,
   condition: string,
@@ -145,7 +143,7 @@ export async function compareWithCopies(
   changes: RecordState[],
   isLastPage: boolean,
 ): Promise<RecordState[]> {
-  if (!(await database.queryNumber('select 1 from recovery_records limit 1'))) return NO_CHANGES
+  if (!(await database.queryNumber('select 1 from recovery_records limit 1'))) return []
   const keys = changes.map(getRecordKey)
   const chunks = await Promise.all(
     splitIntoChunks(keys, MAX_SQL_PARAMETERS).map((chunk) =>
@@ -163,7 +161,7 @@ export async function compareWithCopies(
     else matchedKeys.push(copy.id)
   }
   batch.deleteRows('recovery_records', matchedKeys)
-  if (!isLastPage) return NO_CHANGES
+  if (!isLastPage) return []
 
   const uncheckedCopies = await listCopies(database, "status = 'unchecked'")
   const missingCopies = uncheckedCopies.filter(({ id }) => !copiesByKey.has(id))

@@ -8,7 +8,7 @@ import { useAccount, useLiveQuery } from '@/session'
 import { useTheme } from '@/theme'
 import { exportCopies } from './exports'
 import { discardCopies, uploadCopies } from './mutations'
-import { countCopiesByKind } from './queries'
+import { countCopiesByKind, listUploadableCopies } from './queries'
 
 export function RecoveryCard(): ReactElement {
   const { t } = useTranslation()
@@ -16,6 +16,7 @@ export function RecoveryCard(): ReactElement {
   const account = useAccount()
   const platform = usePlatform()
   const counts = useLiveQuery(countCopiesByKind) ?? []
+  const canUpload = useLiveQuery(listUploadableCopies, account.userId)?.length !== 0
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -31,24 +32,23 @@ export function RecoveryCard(): ReactElement {
     <Card style={tw`gap-3`}>
       <View style={tw`gap-1`}>
         <Text variant="heading">{t('sync.recovery.title')}</Text>
-        <Text variant="detail">{t('sync.recovery.explanation')}</Text>
+        <Text variant="detail">{t(canUpload ? 'sync.recovery.explanation' : 'sync.recovery.notUploadable')}</Text>
       </View>
       <View style={tw`rounded-input bg-raised px-3`}>
         {counts.map(({ kind, count }) => (
           <ValueRow key={kind} label={t(`sync.recovery.kinds.${kind}`)} value={String(count)} />
         ))}
       </View>
-      {counts.some(({ kind }) => kind === 'comments') && (
-        <Text variant="label" color="danger">
-          {t('sync.recovery.commentsNote')}
-        </Text>
+      {canUpload && (
+        <>
+          <Text variant="detail">{t('sync.recovery.accessNote')}</Text>
+          <Button
+            icon={CloudUpload}
+            label={t('sync.recovery.upload')}
+            onPress={() => uploadCopies(account)}
+          />
+        </>
       )}
-      <Text variant="detail">{t('sync.recovery.accessNote')}</Text>
-      <Button
-        icon={CloudUpload}
-        label={t('sync.recovery.upload')}
-        onPress={() => uploadCopies(account)}
-      />
       <ButtonRow>
         <Button
           isCompact

@@ -1,8 +1,9 @@
 import { indexById } from '@/lib/arrays'
 import { extractIds } from '@/lib/ids'
 import type { Account } from '@/sync/account'
-import { IS_OFFERED, listCopies } from '@/sync/recovery'
+import { IS_OFFERED, listCopies, type RecordCopy } from '@/sync/recovery'
 import type { QueuedWrite } from '@/sync/writes'
+import { listUploadableCopies } from './queries'
 import { buildRecoveryWrites } from './recoveryWrites'
 
 export async function applyAgain(
@@ -16,9 +17,9 @@ export async function applyAgain(
 }
 
 /** Queues the records and files that a restored server lacks, ahead of the unsent writes. */
-export async function uploadCopies({ database, files, outbox }: Account): Promise<void> {
+export async function uploadCopies({ database, files, outbox, userId }: Account): Promise<void> {
   await database.write(async (batch) => {
-    const copies = await listCopies(database, IS_OFFERED)
+    const copies = await listUploadableCopies(database, userId)
     const groupCopies = copies.flatMap(({ table, record }) =>
       table === 'property_groups' ? [record] : [],
     )
@@ -27,11 +28,11 @@ export async function uploadCopies({ database, files, outbox }: Account): Promis
       groups: indexById([...(await database.list('property_groups')), ...groupCopies]),
     })
     await files.requeueUploads(batch, await outbox.prependWrites(batch, writes))
-    batch.execute('recovery_records', "delete from recovery_records where status = 'outdated'")
-    batch.execute(
-      'recovery_records',
-      "update recovery_records set status = 'queued' where status = 'missing'",
-    )
+    const listKeys = (status: RecordCopy['status']): string[] =>
+      copies.filter((copy) => copy.status === status).map(({ id }) => id)
+    batch.deleteRows('recovery_records', listKeys('outdated'))
+    // A create has no effect if another device was first, so the next pull compares these again.
+    batch.updateRows('recovery_records', listKeys('missing'), { status: 'queued' })
   })
   outbox.onQueued()
 }

@@ -1,9 +1,9 @@
 import type { DatabaseReader } from '@/database/reader'
-import type { TableName } from '@/database/records'
+import { syncedTables, type TableName } from '@/database/records'
 import { groupBy } from '@/lib/arrays'
 import { findDependants } from '@/sync/dependencies'
 import { listWrites } from '@/sync/outboxRows'
-import { IS_OFFERED } from '@/sync/recovery'
+import { IS_OFFERED, listCopies, type RecordCopy } from '@/sync/recovery'
 import type { QueuedWrite } from '@/sync/writes'
 
 const WAITING_LIST_LIMIT = 30
@@ -61,6 +61,28 @@ export async function countCopiesByKind(
   return kinds
     .map((kind) => ({ kind, count: rowsByKind.get(kind)?.length ?? 0 }))
     .filter(({ count }) => count > 0)
+}
+
+/**
+ * The offered copies without review comments, and without the records of a property that the user
+ * cannot edit now. Only its owner may create a missing property again.
+ */
+export async function listUploadableCopies(
+  database: DatabaseReader,
+  userId: string,
+): Promise<RecordCopy[]> {
+  const copies = await listCopies(database, IS_OFFERED)
+  const editableIds = (await database.list('properties'))
+    .filter(({ permissions }) => permissions.includes('edit_records'))
+    .map(({ id }) => id)
+  const ownedIds = copies.flatMap(({ table, status, record }) =>
+    table === 'properties' && status === 'missing' && record.role === 'owner' ? [record.id] : [],
+  )
+  const scopeIds = new Set([userId, ...editableIds, ...ownedIds])
+  return copies.filter(
+    ({ table, record }) =>
+      table !== 'review_comments' && scopeIds.has(syncedTables[table].getScopeId(record)),
+  )
 }
 
 export function listWaitingWrites(

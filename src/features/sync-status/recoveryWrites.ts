@@ -207,7 +207,7 @@ function getSortKey({ record }: RecordCopy): string {
   return 'content' in record ? `${record.received_at} ${record.id}` : record.id
 }
 
-/** The writes that put `copies` back on the server. Review comments have none. */
+/** The writes that put `copies` back on the server. */
 export function buildRecoveryWrites(copies: RecordCopy[], context: RecoveryContext): Write[] {
   const correctedIds = mapCorrectedIds(copies)
   return TABLE_ORDER.flatMap((table) =>

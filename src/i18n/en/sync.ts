@@ -47,7 +47,8 @@ export const sync = {
     explanation:
       'The server was restored from a backup. Upload what only this phone still has, and everyone gets it back.',
     accessNote: 'Recent invites, handovers and review links need to be sent again.',
-    commentsNote: 'Review comments can’t be uploaded. Export them first to keep them.',
+    notUploadable:
+      'These can’t be uploaded from this phone: they are review comments, or belong to a property that you can’t edit now. Ask its owner to invite you again, or export them.',
     kinds: {
       properties: 'Properties',
       signedReports: 'Signed reports',
