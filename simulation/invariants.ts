@@ -94,7 +94,7 @@ function isOverwrittenBy(intent, laterIntent) {
 }
 
 /**
- * Every intent was applied, overwritten by a later one, or shown to its author as refused.
+ * Every intent was applied, overwritten by a later one or by "Apply again", or shown as refused.
  * `notFoundPaths` holds the deletes that the server answered with 404, which count as done.
  */
 export async function assertIntentsAccountedFor(device, history, notFoundPaths) {
@@ -112,6 +112,7 @@ export async function assertIntentsAccountedFor(device, history, notFoundPaths) 
       isApplied(intent, textHistory) ||
       hasNoTarget ||
       shownText.includes(intent.token) ||
+      device.retriedWrites.some(({ dependencies }) => dependencies.isBatched && dependencies.changedIds.includes(intent.id)) ||
       device.intents.slice(index + 1).some((laterIntent) => isOverwrittenBy(intent, laterIntent))
     assert.ok(isAccountedFor, `${device.name} lost ${JSON.stringify(intent)}`)
   })
@@ -121,12 +122,18 @@ export async function assertIntentsAccountedFor(device, history, notFoundPaths) 
 export async function assertNoFalseConflicts(device, otherDevices, history) {
   const otherIntents = otherDevices.flatMap(({ intents }) => intents)
   const hasHandover = history.some(({ record }) => record.received_property_id)
+  const hasSecondSnapshot = history.some(
+    ({ table_name, record }) => table_name === 'inspection_snapshots' && record.id !== record.inspection_id,
+  )
   const otherIds = new Set(otherIntents.map(({ id }) => id))
   const writes = [...(await listShownWrites(device)), ...device.discardedWrites, ...device.retriedWrites]
   for (const write of writes.filter(({ error_code }) => error_code === 'stale_write')) {
     // Accepting a handover changes the property's memberships.
     if (hasHandover && write.path.includes('/members/')) continue
-    const isContested = write.dependencies.changedIds.some((id) => otherIds.has(id))
+    // A snapshot that is signed second writes its details to the correction.
+    const isContested =
+      write.dependencies.changedIds.some((id) => otherIds.has(id)) ||
+      (write.body.table === 'inspections' && hasSecondSnapshot)
     assert.ok(isContested, `${device.name} has a false conflict: ${write.description}`)
   }
 }

@@ -5,6 +5,7 @@ import {
   buildEntryChange,
   buildPhotoChange,
   buildSignedSnapshot,
+  buildUpsert,
   createOwnedDraft,
   finaliseDraft,
   findEntry,
@@ -15,7 +16,7 @@ import {
   sendSnapshot,
   SIGNER,
 } from '../support/inspections'
-import { setUpTestServer } from '../support/testServer'
+import { MINUTE_MS, setUpTestServer, START_TIME } from '../support/testServer'
 
 const server = setUpTestServer()
 
@@ -141,4 +142,14 @@ test('discards a correction that holds a second snapshot', async () => {
   const [correction] = await listCorrections(owner, inspection)
   const response = await owner.delete(`/properties/${property.id}/inspections/${correction.id}`)
   expect(response.status).toBe(204)
+})
+
+test('keeps a late edit of the details that arrives after the correction was made', async () => {
+  const { owner, editor, inspection, id, door, snapshot } = await createSignedDraft()
+  const change = buildUpsert('inspections', id, { title: 'Check-in', updated_at: START_TIME })
+  server.clock.advance(MINUTE_MS)
+  await sendSnapshot(owner, snapshot)
+  await sendChanges(owner, id, [buildEntryChange(door, { note: 'Scuffed' })])
+  await sendChanges(editor, id, [change])
+  expect(await listCorrections(owner, inspection)).toMatchObject([{ title: 'Check-in' }])
 })

@@ -98,7 +98,8 @@ function insertCorrection(
     holds_late_edits: true,
     created_by: user.id,
     created_at: now,
-    updated_at: draft.detailsEditTime === SIGNED_EDIT_TIME ? now : draft.detailsEditTime,
+    // `now` would make a late edit of the details stale, although nobody else changed them.
+    updated_at: draft.detailsEditTime === SIGNED_EDIT_TIME ? superseded.created_at : draft.detailsEditTime,
   })
 }
 

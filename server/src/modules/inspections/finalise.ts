@@ -118,7 +118,8 @@ async function keepSecondSnapshot(
   const { transaction, now } = context
   const recorded = parseSnapshot((await getSnapshotRow(transaction, inspection.id)).content)
   const target = await loadEditTarget(transaction, inspection)
-  const edited = { ...toSignedDraft(snapshot), detailsEditTime: now }
+  const detailsEditTime = clampEditTime(snapshot.finalised_at ?? undefined, now)
+  const edited = { ...toSignedDraft(snapshot), detailsEditTime }
   const merged = mergeEdits(target.stored, edited, toSignedDraft(recorded))
   const correction = await saveDraft(context, target, merged)
   await insertSnapshot(transaction, { ...row, id: randomUUID(), inspection_id: correction.id })
