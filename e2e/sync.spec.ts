@@ -46,7 +46,9 @@ test('exports what a restored server lacks before it is discarded', async ({ ope
   await phone.expectText('Everything is up to date')
 })
 
-test('keeps a signed report that was refused, and sends it when access returns', async ({ openPhone }) => {
+test('keeps a signed report that was refused, and sends it when access returns', async ({
+  openPhone,
+}) => {
   const { user, property, path } = await createMoveIn()
   const editor = await createUser()
   const setRole = (role) =>

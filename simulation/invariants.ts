@@ -66,10 +66,16 @@ export function assertNoRepeatedEdits(history) {
 /** A photo that reached the server stays in a draft or a signed report until someone deletes it. */
 export function assertPhotosSurvive(history, devices) {
   const deletedIds = new Set(
-    devices.flatMap(({ intents }) => intents.filter(({ isDelete }) => isDelete).map(({ id }) => id)),
+    devices.flatMap(({ intents }) =>
+      intents.filter(({ isDelete }) => isDelete).map(({ id }) => id),
+    ),
   )
-  const latestVersions = new Map(history.map((row) => [`${row.table_name} ${row.record.id}`, row.record]))
-  const currentText = JSON.stringify([...latestVersions.values()].filter((record) => !record.is_deleted))
+  const latestVersions = new Map(
+    history.map((row) => [`${row.table_name} ${row.record.id}`, row.record]),
+  )
+  const currentText = JSON.stringify(
+    [...latestVersions.values()].filter((record) => !record.is_deleted),
+  )
   const photos = history.filter(({ table_name }) => table_name === 'inspection_photos')
   for (const [storageKey, versions] of groupBy(photos, ({ record }) => record.storage_key)) {
     const isDeleted = versions.some(({ record }) =>
@@ -112,7 +118,9 @@ export async function assertIntentsAccountedFor(device, history, notFoundPaths) 
       isApplied(intent, textHistory) ||
       hasNoTarget ||
       shownText.includes(intent.token) ||
-      device.retriedWrites.some(({ dependencies }) => dependencies.isBatched && dependencies.changedIds.includes(intent.id)) ||
+      device.retriedWrites.some(
+        ({ dependencies }) => dependencies.isBatched && dependencies.changedIds.includes(intent.id),
+      ) ||
       device.intents.slice(index + 1).some((laterIntent) => isOverwrittenBy(intent, laterIntent))
     assert.ok(isAccountedFor, `${device.name} lost ${JSON.stringify(intent)}`)
   })
@@ -123,10 +131,15 @@ export async function assertNoFalseConflicts(device, otherDevices, history) {
   const otherIntents = otherDevices.flatMap(({ intents }) => intents)
   const hasHandover = history.some(({ record }) => record.received_property_id)
   const hasSecondSnapshot = history.some(
-    ({ table_name, record }) => table_name === 'inspection_snapshots' && record.id !== record.inspection_id,
+    ({ table_name, record }) =>
+      table_name === 'inspection_snapshots' && record.id !== record.inspection_id,
   )
   const otherIds = new Set(otherIntents.map(({ id }) => id))
-  const writes = [...(await listShownWrites(device)), ...device.discardedWrites, ...device.retriedWrites]
+  const writes = [
+    ...(await listShownWrites(device)),
+    ...device.discardedWrites,
+    ...device.retriedWrites,
+  ]
   for (const write of writes.filter(({ error_code }) => error_code === 'stale_write')) {
     // Accepting a handover changes the property's memberships.
     if (hasHandover && write.path.includes('/members/')) continue

@@ -39,7 +39,14 @@ class Simulation {
     devices.forEach((device, index) => {
       const name = ['A1', 'A2', 'B'][index]
       const random = createRandom(`${seed}/${name}`)
-      Object.assign(device, { name, random, intents: [], discardedWrites: [], retriedWrites: [], actionCount: 0 })
+      Object.assign(device, {
+        name,
+        random,
+        intents: [],
+        discardedWrites: [],
+        retriedWrites: [],
+        actionCount: 0,
+      })
       injectFaults(device, this)
     })
   }

@@ -39,7 +39,11 @@ export async function queueAcceptance(sender, recipient) {
 
 export async function shareProperty(owner, property, colleague) {
   const fields = { role: 'editor', message: null, groupName: null }
-  await sendInvite(owner.account, { ...fields, email: colleague.user.email, properties: [property] })
+  await sendInvite(owner.account, {
+    ...fields,
+    email: colleague.user.email,
+    properties: [property],
+  })
   await queueAcceptance(owner, colleague)
   await colleague.synchronise()
 }

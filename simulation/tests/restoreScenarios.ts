@@ -227,7 +227,10 @@ export const scenarios = {
     await assertConverges(colleague)
     await uploadOffer(owner)
     const properties = await owner.account.database.list('properties')
-    assert.deepEqual(properties.map(({ role }) => role), ['owner'])
+    assert.deepEqual(
+      properties.map(({ role }) => role),
+      ['owner'],
+    )
   },
 
   async *'an edit that was made after the restore is not overwritten'(fixture) {

@@ -2,7 +2,13 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { assertConverges, setUpBackend } from '../support/fixture'
 import { addEntryPhoto, photoBytes, signDraft } from '../support/records'
-import { downloadBytes, offerProperty, openDraft, openOwner, queueAcceptance } from '../support/scenarios'
+import {
+  downloadBytes,
+  offerProperty,
+  openDraft,
+  openOwner,
+  queueAcceptance,
+} from '../support/scenarios'
 
 const fixture = setUpBackend()
 

@@ -32,7 +32,9 @@ export function RecoveryCard(): ReactElement {
     <Card style={tw`gap-3`}>
       <View style={tw`gap-1`}>
         <Text variant="heading">{t('sync.recovery.title')}</Text>
-        <Text variant="detail">{t(canUpload ? 'sync.recovery.explanation' : 'sync.recovery.notUploadable')}</Text>
+        <Text variant="detail">
+          {t(canUpload ? 'sync.recovery.explanation' : 'sync.recovery.notUploadable')}
+        </Text>
       </View>
       <View style={tw`rounded-input bg-raised px-3`}>
         {counts.map(({ kind, count }) => (

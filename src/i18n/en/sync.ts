@@ -43,7 +43,7 @@ export const sync = {
   moreChanges_one: 'And 1 more change to this report',
   moreChanges_other: 'And {{count, number}} more changes to this report',
   recovery: {
-    title: 'This phone has work that the server lost',
+    title: 'Work that only this phone has',
     explanation:
       'The server was restored from a backup. Upload what only this phone still has, and everyone gets it back.',
     accessNote: 'Recent invites, handovers and review links need to be sent again.',

@@ -99,7 +99,8 @@ function insertCorrection(
     created_by: user.id,
     created_at: now,
     // `now` would make a late edit of the details stale, although nobody else changed them.
-    updated_at: draft.detailsEditTime === SIGNED_EDIT_TIME ? superseded.created_at : draft.detailsEditTime,
+    updated_at:
+      draft.detailsEditTime === SIGNED_EDIT_TIME ? superseded.created_at : draft.detailsEditTime,
   })
 }
 
