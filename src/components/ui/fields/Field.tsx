@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement, ReactNode } from 'react'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
@@ -18,8 +19,12 @@ export function getFrameClasses(
   { error, warning }: Pick<FieldProps, 'error' | 'warning'>,
   isFocused = false,
 ): string {
-  const borderColor = error ? 'danger' : warning ? 'warning' : isFocused ? 'accent' : 'outline'
-  return `min-h-12 flex-row items-center rounded-input border border-${borderColor} bg-surface`
+  // A later border colour overrides an earlier one.
+  return clsx('min-h-12 flex-row items-center rounded-input border border-outline bg-surface', {
+    'border-accent': isFocused,
+    'border-warning': warning,
+    'border-danger': error,
+  })
 }
 
 /** A control with its label above and its message below. */
