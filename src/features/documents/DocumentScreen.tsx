@@ -16,6 +16,7 @@ import {
   Screen,
   StatusChip,
   Text,
+  UpdatedAt,
 } from '@/components/ui'
 import { PdfView, useFileUri, ZoomableImages } from '@/features/media'
 import { getErrorMessage } from '@/i18n'
@@ -101,6 +102,7 @@ function DocumentSummary({
           ))}
         </ChipRow>
       )}
+      <UpdatedAt instant={document.updated_at} />
     </>
   )
 }
