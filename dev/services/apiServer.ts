@@ -13,7 +13,8 @@ export type ServerSettings = Record<
   Record<string, string>
 
 function spawnScript(script: string, settings: ServerSettings): ChildProcess {
-  return spawn(process.execPath, ['--import', 'tsx', script], {
+  const nodeOptions = script.endsWith('.ts') ? ['--import', 'tsx'] : ['--enable-source-maps']
+  return spawn(process.execPath, [...nodeOptions, script], {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,
@@ -57,9 +58,9 @@ export interface ApiServer {
   stop(signal?: NodeJS.Signals): Promise<void>
 }
 
-/** Runs the real server from source, in its own process. */
-export async function startApiServer(settings: ServerSettings): Promise<ApiServer> {
-  const child = spawnScript('src/main.ts', settings)
+/** Runs the real server in its own process. `script` is its source or its build. */
+export async function startApiServer(settings: ServerSettings, script = 'src/main.ts'): Promise<ApiServer> {
+  const child = spawnScript(script, settings)
   const exit = once(child, 'exit')
   const url = `http://127.0.0.1:${settings.PORT}`
   await waitUntilHealthy(url, () => child.exitCode !== null)

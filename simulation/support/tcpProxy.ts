@@ -4,13 +4,13 @@ import { pipeline } from 'node:stream'
 import { findFreePort } from '../../dev/services/http'
 
 /** A loopback proxy to the PostgreSQL server of `databaseUrl`. `url` reaches it through the proxy. */
-export async function createDatabaseProxy(databaseUrl) {
+export async function createDatabaseProxy(databaseUrl, onResponseData = (_chunk) => undefined) {
   const target = new URL(databaseUrl)
   const port = await findFreePort()
   const sockets = new Set()
   const server = createServer((socket) => {
     sockets.add(socket)
-    const upstream = connect(Number(target.port || 5432), target.hostname)
+    const upstream = connect(Number(target.port || 5432), target.hostname).on('data', onResponseData)
     pipeline(socket, upstream, socket, () => sockets.delete(socket))
   })
   return {
