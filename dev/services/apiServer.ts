@@ -5,6 +5,8 @@ import { SERVER_DIRECTORY } from './paths'
 
 const HEALTH_POLL_INTERVAL_MS = 200
 const START_TIMEOUT_MS = 180_000
+/** As in the server's `start` script. */
+const BUILD_NODE_OPTIONS = ['--enable-source-maps', '--max-old-space-size=1024']
 
 export type ServerSettings = Record<
   'DATABASE_URL' | 'PORT' | 'PUBLIC_URL' | 'SMTP_URL' | 'STORAGE_DIRECTORY',
@@ -13,7 +15,7 @@ export type ServerSettings = Record<
   Record<string, string>
 
 function spawnScript(script: string, settings: ServerSettings): ChildProcess {
-  const nodeOptions = script.endsWith('.ts') ? ['--import', 'tsx'] : ['--enable-source-maps']
+  const nodeOptions = script.endsWith('.ts') ? ['--import', 'tsx'] : BUILD_NODE_OPTIONS
   return spawn(process.execPath, [...nodeOptions, script], {
     cwd: SERVER_DIRECTORY,
     env: {
@@ -59,7 +61,10 @@ export interface ApiServer {
 }
 
 /** Runs the real server in its own process. `script` is its source or its build. */
-export async function startApiServer(settings: ServerSettings, script = 'src/main.ts'): Promise<ApiServer> {
+export async function startApiServer(
+  settings: ServerSettings,
+  script = 'src/main.ts',
+): Promise<ApiServer> {
   const child = spawnScript(script, settings)
   const exit = once(child, 'exit')
   const url = `http://127.0.0.1:${settings.PORT}`

@@ -10,7 +10,10 @@ export async function createDatabaseProxy(databaseUrl, onResponseData = (_chunk)
   const sockets = new Set()
   const server = createServer((socket) => {
     sockets.add(socket)
-    const upstream = connect(Number(target.port || 5432), target.hostname).on('data', onResponseData)
+    const upstream = connect(Number(target.port || 5432), target.hostname).on(
+      'data',
+      onResponseData,
+    )
     pipeline(socket, upstream, socket, () => sockets.delete(socket))
   })
   return {
