@@ -12,7 +12,7 @@ const IDENTITIES = {
   inspection_snapshots: (snapshot) => snapshot.content_hash,
   inspection_entries: (entry) => `${entry.inspection_id} ${entry.element}`,
   inspection_photos: (photo) => `${photo.inspection_id} ${photo.storage_key}`,
-  inspections: (inspection) => (inspection.holds_late_edits ? inspection.id : inspection.title),
+  inspections: (inspection) => (inspection.supersedes_id ? inspection.id : inspection.title),
 }
 
 /** These rows are deleted and inserted again when a report is signed or corrected. */
