@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict'
-import { groupBy } from '@/lib/arrays'
+import { groupBy } from '@domain/arrays'
 import { listWrites } from '@/sync/outboxRows'
 import { listProblems } from '../src/features/sync-status/queries'
 

@@ -5,7 +5,8 @@ import {
   type ChangeKind,
 } from './comparison'
 import type { CheckKind } from './enums'
-import { groupRows, indexById, sortByPosition } from './rows'
+import { groupRows, sortByPosition } from './rows'
+import { indexById } from '../arrays'
 import type { Check, Entry, Photo, ReportContent, Room } from './types'
 
 /** A snapshot, or a draft's rows with the earlier report's. */

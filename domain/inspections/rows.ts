@@ -1,3 +1,4 @@
+import { groupBy } from '../arrays'
 import { fromHundredths, toHundredths } from '../money'
 import type {
   Check,
@@ -121,22 +122,12 @@ export function listRows({ rooms, entries, checks, photos }: ReportContent): Pos
   return [...rooms, ...entries, ...checks, ...photos]
 }
 
-export function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
-  return new Map(rows.map((row) => [row.id, row]))
-}
-
 /** Groups rows by the value of `key`. Each group is in position order. */
 export function groupRows<Key extends string, Row extends PositionedRow & Record<Key, string>>(
   rows: readonly Row[],
   key: Key,
 ): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>()
-  for (const row of sortByPosition(rows)) {
-    const group = groups.get(row[key])
-    if (group) group.push(row)
-    else groups.set(row[key], [row])
-  }
-  return groups
+  return groupBy(sortByPosition(rows), (row) => row[key])
 }
 
 /** The entries and photos that go when the room, entry or check `id` is deleted. */

@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '@/lib/arrays'
+import { splitIntoChunks } from '@domain/arrays'
 import type { SqlStore, SqlValue } from '@/platform/types'
 import type { RecordOf, TableName } from './records'
 

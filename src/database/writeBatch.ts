@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '@/lib/arrays'
+import { splitIntoChunks } from '@domain/arrays'
 import type { SqlStatement, SqlValue } from '@/platform/types'
 import { createPlaceholders, MAX_SQL_PARAMETERS } from './reader'
 import { syncedTables, type SyncedRecord, type TableName } from './records'

@@ -20,6 +20,12 @@ export async function countUnsent(database: DatabaseReader): Promise<UnsentCount
   return counts ?? { waitingCount: 0, problemCount: 0, photoCount: 0, copyCount: 0 }
 }
 
+/** Everything that this device has and the server lacks, which signing out would lose. */
+export async function countUnsentChanges(database: DatabaseReader): Promise<number> {
+  const { waitingCount, problemCount, copyCount } = await countUnsent(database)
+  return waitingCount + problemCount + copyCount
+}
+
 /** The ids of one table's records that have a change which the server has not accepted yet. */
 export async function listUnsentIds(database: DatabaseReader, table: string): Promise<string[]> {
   const rows = await database.query<{ record_id: string }>(

@@ -3,7 +3,7 @@ import { addCalendarDays, countDaysBetween } from '@domain/calendarDates'
 import type { Schemas } from '@/api/types'
 import type { DatabaseReader } from '@/database/reader'
 import { buildSearchCondition } from '@/database/search'
-import { indexById } from '@/lib/arrays'
+import { indexById } from '@domain/arrays'
 import { DUE_DATE_LIMIT, type AlertSubject, type DueDateSummary } from './reminderSchedule'
 
 export type Alert = Schemas['Alert']

@@ -5,7 +5,7 @@ import { addCalendarDays } from '@domain/calendarDates'
 import { EXPIRING_WITHIN_DAYS } from '@domain/warranty'
 import type { Schemas } from '@/api/types'
 import { t } from '@/i18n'
-import { groupBy } from '@/lib/arrays'
+import { groupBy } from '@domain/arrays'
 import type { ScheduledNotification } from '@/platform/types'
 
 /** iOS keeps only 64 pending notifications. */

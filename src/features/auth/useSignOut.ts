@@ -1,14 +1,7 @@
 import { confirmAction } from '@/components/ui'
-import type { DatabaseReader } from '@/database/reader'
 import { t } from '@/i18n'
 import { useAccount, useSessionManager } from '@/session'
-import { countUnsent } from '@/sync/queries'
-
-/** The number of changes that a sign-out would discard. */
-export async function countUnsentChanges(database: DatabaseReader): Promise<number> {
-  const { waitingCount, problemCount, copyCount } = await countUnsent(database)
-  return waitingCount + problemCount + copyCount
-}
+import { countUnsentChanges } from '@/sync/queries'
 
 function confirmSignOut(unsentCount: number): Promise<boolean> {
   const texts =

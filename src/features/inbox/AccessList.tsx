@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Schemas } from '@/api/types'
 import { Avatar, Row, RowGroup, SectionHeader, Text } from '@/components/ui'
-import { toggleElement } from '@/lib/arrays'
+import { toggleElement } from '@domain/arrays'
 
 interface AccessListProps {
   senderName: string

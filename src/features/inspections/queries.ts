@@ -69,13 +69,6 @@ export function listFinalReports(
   )
 }
 
-export async function listEditableProperties(
-  database: DatabaseReader,
-): Promise<Schemas['Property'][]> {
-  const properties = await database.list('properties', 'order by sort_name')
-  return properties.filter(({ permissions }) => permissions.includes('edit_records'))
-}
-
 export function listTemplates(database: DatabaseReader): Promise<Schemas['ReportTemplate'][]> {
   return database.list('report_templates', 'order by sort_name')
 }

@@ -17,7 +17,7 @@ import {
   useHardwareBack,
 } from '@/components/ui'
 import { useSyncRefreshControl } from '@/features/sync-status'
-import { toggleElement } from '@/lib/arrays'
+import { toggleElement } from '@domain/arrays'
 import { useToday } from '@/lib/useToday'
 import { useGrowingLimit, useLiveQuery } from '@/session'
 import { listUnsentIds } from '@/sync/queries'

@@ -2,7 +2,7 @@ import { getLastExpiringDate, type WarrantyStatus } from '@domain/warranty'
 import type { Schemas } from '@/api/types'
 import type { DatabaseReader } from '@/database/reader'
 import { buildSearchCondition } from '@/database/search'
-import { groupBy } from '@/lib/arrays'
+import { groupBy } from '@domain/arrays'
 
 type Item = Schemas['Item']
 type Condition = { sql: string; parameters: string[] }

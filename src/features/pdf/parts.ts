@@ -1,7 +1,7 @@
 import { html, type SafeHtml } from '@domain/html'
 import type { LabelledValue, Status } from '@domain/inspections/descriptions'
 import { t } from '@/i18n'
-import { splitIntoChunks } from '@/lib/arrays'
+import { splitIntoChunks } from '@domain/arrays'
 import { LOGO_PATH } from '@domain/logo'
 
 export function renderBrand(): SafeHtml {

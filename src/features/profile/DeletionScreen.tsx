@@ -20,7 +20,7 @@ import {
   showToast,
   Skeleton,
 } from '@/components/ui'
-import { countUnsentChanges } from '@/features/auth'
+import { countUnsentChanges } from '@/sync/queries'
 import { getErrorMessage } from '@/i18n'
 import { getErrorCode } from '@/lib/appError'
 import { useAccount, useLiveQuery, useSessionManager } from '@/session'

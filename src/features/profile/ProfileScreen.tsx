@@ -21,7 +21,8 @@ import {
   SectionHeader,
   Text,
 } from '@/components/ui'
-import { countUnsentChanges, useSignOut, VerifyEmailCard } from '@/features/auth'
+import { useSignOut, VerifyEmailCard } from '@/features/auth'
+import { countUnsentChanges } from '@/sync/queries'
 import { useSyncRefreshControl } from '@/features/sync-status'
 import { useAccount, useCurrentUser, useLiveQuery } from '@/session'
 import { useTheme } from '@/theme'

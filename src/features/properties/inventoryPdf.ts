@@ -12,7 +12,7 @@ import {
   type PdfDocument,
 } from '@/features/pdf'
 import { t } from '@/i18n'
-import { groupBy } from '@/lib/arrays'
+import { groupBy } from '@domain/arrays'
 import { formatDate } from '@/lib/dates'
 import { formatMoney, formatTotals } from '@/lib/money'
 import { getPropertyTotals, listItemIdsWithReceipt } from './queries'

@@ -1,11 +1,10 @@
 import { buildOutline } from '@domain/inspections/outline'
-import { indexById } from '@domain/inspections/rows'
 import { parseSnapshot } from '@domain/inspections/snapshot'
 import { getEntryState, type EntryState } from '@domain/inspections/summary'
 import type { Photo } from '@domain/inspections/types'
 import type { Schemas } from '@/api/types'
 import type { DatabaseReader } from '@/database/reader'
-import { groupBy } from '@/lib/arrays'
+import { groupBy, indexById } from '@domain/arrays'
 import { listUnsentIds } from '@/sync/queries'
 
 export type LocalLink = Schemas['ReviewLink'] & {

@@ -24,13 +24,6 @@ export async function isUploadPending(
   return (await database.queryNumber('select count(*) from uploads where id = ?', [storageKey])) > 0
 }
 
-export async function listEditableProperties(
-  database: DatabaseReader,
-): Promise<Schemas['Property'][]> {
-  const properties = await database.list('properties', 'order by sort_name')
-  return properties.filter(({ permissions }) => permissions.includes('edit_records'))
-}
-
 export interface SavedReceipt {
   document: Schemas['Document']
   property: Schemas['Property']

@@ -1,8 +1,7 @@
 import { getNextDueDate } from '@domain/serviceSchedules'
 import type { Schemas } from '@/api/types'
 import type { DatabaseReader } from '@/database/reader'
-import { indexById } from '@/lib/arrays'
-import { canEditRecords } from './rules'
+import { indexById } from '@domain/arrays'
 import type { Item, ItemEntry, LoggedWork, Property, ServiceRecord, ServiceSchedule } from './types'
 
 export interface Provider {
@@ -137,18 +136,6 @@ export function listProviders(database: DatabaseReader, itemId: string): Promise
     ) desc, lastDate desc`,
     [itemId],
   )
-}
-
-export async function listEditableProperties(
-  database: DatabaseReader,
-  propertyId: string | null,
-): Promise<Property[]> {
-  const properties = await database.list(
-    'properties',
-    'where id = coalesce(?, id) order by sort_name',
-    [propertyId],
-  )
-  return properties.filter(canEditRecords)
 }
 
 export function listPropertyItems(database: DatabaseReader, propertyId: string): Promise<Item[]> {

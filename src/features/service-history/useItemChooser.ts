@@ -3,7 +3,8 @@ import type { DatabaseReader } from '@/database/reader'
 import { t } from '@/i18n'
 import { joinDetails } from '@/lib/text'
 import { useAccount, useLiveQuery } from '@/session'
-import { listEditableProperties, listPropertyItems } from './queries'
+import { listPropertyItems } from './queries'
+import { listEditableProperties } from '@/database/propertyQueries'
 import type { Property } from './types'
 
 async function chooseItemId(
@@ -42,6 +43,8 @@ export function useItemChooser(
   propertyId: string | null,
 ): (() => Promise<string | undefined>) | undefined {
   const { database } = useAccount()
-  const properties = useLiveQuery(listEditableProperties, propertyId)
+  const properties = useLiveQuery(listEditableProperties)?.filter(
+    ({ id }) => !propertyId || id === propertyId,
+  )
   return properties?.length ? () => chooseItemId(database, properties) : undefined
 }

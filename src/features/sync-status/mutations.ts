@@ -1,4 +1,4 @@
-import { indexById } from '@/lib/arrays'
+import { indexById } from '@domain/arrays'
 import { extractIds } from '@/lib/ids'
 import type { Account } from '@/sync/account'
 import { IS_OFFERED, listCopies, type RecordCopy } from '@/sync/recovery'

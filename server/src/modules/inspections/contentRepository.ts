@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util'
 import { and, eq, getTableColumns, getTableName, sql } from 'drizzle-orm'
-import { indexById, listRows, pickContent } from '@domain/inspections/rows'
+import { listRows, pickContent } from '@domain/inspections/rows'
+import { indexById } from '@domain/arrays'
 import type { PositionedRow, ReportContent } from '@domain/inspections/types'
 import type { Queryable } from '@/database/connection'
 import { matchesAnyId, selectRows } from '@/database/queries'

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
-import { indexById, listRows } from '@domain/inspections/rows'
+import { listRows } from '@domain/inspections/rows'
+import { indexById } from '@domain/arrays'
 import type { PositionedRow } from '@domain/inspections/types'
 import type { Draft } from './drafts'
 

@@ -1,6 +1,7 @@
 import type { Static, TSchema } from 'typebox'
 import { findExceededLimit } from '@domain/inspections/limits'
-import { groupRows, indexById, listRows } from '@domain/inspections/rows'
+import { groupRows, listRows } from '@domain/inspections/rows'
+import { indexById } from '@domain/arrays'
 import type { Photo, ReportContent } from '@domain/inspections/types'
 import { MAX_PHOTOS_PER_ENTRY } from '@domain/limits'
 import { ApiError, createInvalidReferenceError } from '@/http/apiError'

@@ -1,4 +1,4 @@
-import { indexById } from '@domain/inspections/rows'
+import { indexById } from '@domain/arrays'
 import type { Database, Queryable } from '@/database/connection'
 import { getSingleRow } from '@/database/queries'
 import { listAccessibleScopes, listChanges, type ChangeRow } from './repository'

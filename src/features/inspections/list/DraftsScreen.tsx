@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { chooseOption, Screen } from '@/components/ui'
 import { useLiveQuery } from '@/session'
-import { listEditableProperties } from '../queries'
+import { listEditableProperties } from '@/database/propertyQueries'
 import { InspectionList } from './InspectionList'
 
 export function DraftsScreen(): ReactElement {

@@ -4,7 +4,7 @@ import { t } from '@/i18n'
 import { usePlatform } from '@/platform/context'
 import { useAccount } from '@/session'
 import type { Account } from '@/sync/account'
-import { countUnsentChanges } from './queries'
+import { countUnsentChanges } from '@/sync/queries'
 import { downloadExport, type ExportFormat } from './requests'
 
 /** Sends what it can first, and asks only about the changes that remain. */
