@@ -21,7 +21,7 @@ export function TabStrip({ labels, index, onIndexChange }: TabStripProps): React
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={tw`grow justify-between`}
+        contentContainerStyle={tw`grow`}
       >
         {labels.map((label, labelIndex) => {
           const isSelected = labelIndex === index
@@ -32,7 +32,7 @@ export function TabStrip({ labels, index, onIndexChange }: TabStripProps): React
               aria-selected={isSelected}
               onPress={() => onIndexChange(labelIndex)}
               style={tw.style(
-                'min-h-11 justify-center border-b-2 px-1.5',
+                'min-h-11 grow items-center justify-center border-b-2 px-1.5',
                 isSelected ? 'border-accent' : 'border-transparent',
               )}
             >
