@@ -59,6 +59,19 @@ module.exports = defineConfig(
   {
     rules: {
       'max-lines': ['error', 300],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          pathGroups: ['@test/**', '@domain/**', '@/**'].map((pattern) => ({
+            pattern,
+            group: 'internal',
+            position: 'before',
+          })),
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // tsc checks these, in a fraction of the time.
       'import/namespace': 'off',
       'import/no-unresolved': 'off',

@@ -1,3 +1,4 @@
+import { indexById } from '../arrays'
 import {
   computeMeterUsage,
   countUnreturnedKeys,
@@ -6,7 +7,6 @@ import {
 } from './comparison'
 import type { CheckKind } from './enums'
 import { groupRows, sortByPosition } from './rows'
-import { indexById } from '../arrays'
 import type { Check, Entry, Photo, ReportContent, Room } from './types'
 
 /** A snapshot, or a draft's rows with the earlier report's. */

@@ -1,6 +1,6 @@
+import { indexById } from '../arrays'
 import { MAX_PHOTOS_PER_ENTRY } from '../limits'
 import { createEntry, createRoom, getNextPosition, groupRows } from './rows'
-import { indexById } from '../arrays'
 import type { Entry, GenerateId, ReportContent } from './types'
 
 export const RECOVERY_ROOM_NAME = 'Recovered'

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { buildTemplateContent } from '@domain/inspections/drafts'
 import { expect } from '@playwright/test'
+import { buildTemplateContent } from '@domain/inspections/drafts'
 import { createUser } from './backend'
 import { finaliseByApi, postDraft, uploadPhoto } from './reports'
 

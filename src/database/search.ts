@@ -16,3 +16,10 @@ export function buildSearchCondition(
   const words = foldText(query).split(/\s+/).filter(Boolean)
   return { sql: words.map(() => `instr(${column}, ?) > 0`).join(' and ') || '1', parameters: words }
 }
+
+const SORT_DIGIT_COUNT = 10
+
+/** Sorts as people expect: "Flat 2" before "Flat 10", whatever the case and accents. */
+export function toSortKey(name: string): string {
+  return foldText(name).replace(/\d+/g, (digits) => digits.padStart(SORT_DIGIT_COUNT, '0'))
+}

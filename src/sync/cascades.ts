@@ -1,6 +1,6 @@
+import { splitIntoChunks } from '@domain/arrays'
 import { createPlaceholders, MAX_SQL_PARAMETERS, type DatabaseReader } from '@/database/reader'
 import type { TableName } from '@/database/records'
-import { splitIntoChunks } from '@domain/arrays'
 import { deleteRecord, type LocalChange } from './writes'
 
 /** The deletes that the server cascades to the rows of `table` whose `column` is in `parentIds`. */

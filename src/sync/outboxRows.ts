@@ -1,6 +1,6 @@
+import { splitIntoChunks } from '@domain/arrays'
 import { createPlaceholders, MAX_SQL_PARAMETERS, type DatabaseReader } from '@/database/reader'
 import type { WriteBatch } from '@/database/writeBatch'
-import { splitIntoChunks } from '@domain/arrays'
 import type { SqlValue } from '@/platform/types'
 import type { QueuedWrite, WriteSummary } from './writes'
 

@@ -1,7 +1,7 @@
+import { groupBy } from '@domain/arrays'
 import type { DatabaseReader } from '@/database/reader'
 import type { SyncedRecord, TableName } from '@/database/records'
 import type { WriteBatch } from '@/database/writeBatch'
-import { groupBy } from '@domain/arrays'
 import { findWithheldIds } from './dependencies'
 import type { LocalChange, QueuedWrite } from './writes'
 

@@ -1,7 +1,7 @@
+import { indexById, splitIntoChunks } from '@domain/arrays'
 import { createPlaceholders, MAX_SQL_PARAMETERS, type DatabaseReader } from '@/database/reader'
 import { syncedTableNames, type RecordOf, type TableName } from '@/database/records'
 import type { WriteBatch } from '@/database/writeBatch'
-import { indexById, splitIntoChunks } from '@domain/arrays'
 import type { SqlValue } from '@/platform/types'
 import type { SyncContext } from './context'
 import { listWrites } from './outboxRows'

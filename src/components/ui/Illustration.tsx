@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle, Path } from 'react-native-svg'
-import { useTheme } from '@/theme'
 import { LOGO_PATH } from '@domain/logo'
+import { useTheme } from '@/theme'
 import { Icon } from './Icon'
 
 /** A large line drawing of `icon`, standing on a ground line in front of a disc. */

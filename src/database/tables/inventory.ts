@@ -12,7 +12,7 @@ function toSectionKey(name: string | null): string {
 export const items = defineTable<Schemas['Item']>({
   getScopeId: (item) => item.property_id,
   columns: {
-    sort_name: textColumn((item) => foldText(item.name)),
+    sort_name: textColumn((item) => toSortKey(item.name)),
     search_text: textColumn((item) =>
       toSearchText(
         item.name,

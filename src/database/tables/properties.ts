@@ -1,6 +1,5 @@
-import { foldText } from '@domain/text'
 import type { Schemas } from '@/api/types'
-import { toSearchText } from '../search'
+import { toSearchText, toSortKey } from '../search'
 import { defineTable, textColumn } from '../tableDefinition'
 
 export const users = defineTable<Schemas['User']>({
@@ -12,7 +11,7 @@ export const users = defineTable<Schemas['User']>({
 export const properties = defineTable<Schemas['Property']>({
   getScopeId: (property) => property.id,
   columns: {
-    sort_name: textColumn((property) => foldText(property.name)),
+    sort_name: textColumn((property) => toSortKey(property.name)),
     search_text: textColumn((property) => toSearchText(property.name, property.address)),
     type: textColumn((property) => property.type),
     role: textColumn((property) => property.role),

@@ -1,9 +1,9 @@
 import { ALERT_GROUP_RULES, ALERT_KINDS, type AlertGroup, type AlertKind } from '@domain/alerts'
+import { indexById } from '@domain/arrays'
 import { addCalendarDays, countDaysBetween } from '@domain/calendarDates'
 import type { Schemas } from '@/api/types'
 import type { DatabaseReader } from '@/database/reader'
 import { buildSearchCondition } from '@/database/search'
-import { indexById } from '@domain/arrays'
 import { DUE_DATE_LIMIT, type AlertSubject, type DueDateSummary } from './reminderSchedule'
 
 export type Alert = Schemas['Alert']

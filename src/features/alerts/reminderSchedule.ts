@@ -1,11 +1,11 @@
 import { parseISO } from 'date-fns/parseISO'
 import { v5 as createNameBasedId } from 'uuid'
 import { SERVICE_ALERT_DAYS, type AlertKind } from '@domain/alerts'
+import { groupBy } from '@domain/arrays'
 import { addCalendarDays } from '@domain/calendarDates'
 import { EXPIRING_WITHIN_DAYS } from '@domain/warranty'
 import type { Schemas } from '@/api/types'
 import { t } from '@/i18n'
-import { groupBy } from '@domain/arrays'
 import type { ScheduledNotification } from '@/platform/types'
 
 /** iOS keeps only 64 pending notifications. */

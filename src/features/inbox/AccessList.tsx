@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { toggleElement } from '@domain/arrays'
 import type { Schemas } from '@/api/types'
 import { Avatar, Row, RowGroup, SectionHeader, Text } from '@/components/ui'
-import { toggleElement } from '@domain/arrays'
 
 interface AccessListProps {
   senderName: string

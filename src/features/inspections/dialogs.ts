@@ -1,5 +1,5 @@
-import Trash from 'lucide-react-native/icons/trash'
 import Pencil from 'lucide-react-native/icons/pencil'
+import Trash from 'lucide-react-native/icons/trash'
 import { MAX_NAME_LENGTH } from '@domain/limits'
 import { confirmAction, createRequiredText, promptText, type MenuAction } from '@/components/ui'
 import { t } from '@/i18n'

@@ -6,6 +6,7 @@ import SearchX from 'lucide-react-native/icons/search-x'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { toggleElement } from '@domain/arrays'
 import type { Schemas } from '@/api/types'
 import {
   Button,
@@ -17,7 +18,6 @@ import {
   useHardwareBack,
 } from '@/components/ui'
 import { useSyncRefreshControl } from '@/features/sync-status'
-import { toggleElement } from '@domain/arrays'
 import { useToday } from '@/lib/useToday'
 import { useGrowingLimit, useLiveQuery } from '@/session'
 import { listUnsentIds } from '@/sync/queries'

@@ -1,8 +1,8 @@
+import { groupBy } from '@domain/arrays'
 import { getLastExpiringDate, type WarrantyStatus } from '@domain/warranty'
 import type { Schemas } from '@/api/types'
 import type { DatabaseReader } from '@/database/reader'
 import { buildSearchCondition } from '@/database/search'
-import { groupBy } from '@domain/arrays'
 
 type Item = Schemas['Item']
 type Condition = { sql: string; parameters: string[] }

@@ -1,7 +1,7 @@
+import { splitIntoChunks } from '@domain/arrays'
 import { ROLES } from '@domain/properties'
 import type { Schemas } from '@/api/types'
 import { createPlaceholders, MAX_SQL_PARAMETERS, type DatabaseReader } from '@/database/reader'
-import { splitIntoChunks } from '@domain/arrays'
 
 type Membership = Schemas['Membership']
 type Property = Schemas['Property']

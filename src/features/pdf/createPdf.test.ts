@@ -1,7 +1,7 @@
 import { PDFDocument } from 'pdf-lib'
+import { createMemoryFileSystem } from '@test/memoryFileSystem'
 import { html } from '@domain/html'
 import { MAX_FILE_BYTES } from '@domain/limits'
-import { createMemoryFileSystem } from '@test/memoryFileSystem'
 import { AppError } from '@/lib/appError'
 import { createPdf } from './createPdf'
 import { getPageLayout } from './paper'

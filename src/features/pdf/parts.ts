@@ -1,8 +1,8 @@
+import { splitIntoChunks } from '@domain/arrays'
 import { html, type SafeHtml } from '@domain/html'
 import type { LabelledValue, Status } from '@domain/inspections/descriptions'
-import { t } from '@/i18n'
-import { splitIntoChunks } from '@domain/arrays'
 import { LOGO_PATH } from '@domain/logo'
+import { t } from '@/i18n'
 
 export function renderBrand(): SafeHtml {
   return html`<p class="brand"><svg viewBox="0 0 48 48"><path d="${LOGO_PATH}"/></svg>${t('pdf.brand')}</p>`

@@ -20,10 +20,10 @@ import {
   showToast,
   Skeleton,
 } from '@/components/ui'
-import { countUnsentChanges } from '@/sync/queries'
 import { getErrorMessage } from '@/i18n'
 import { getErrorCode } from '@/lib/appError'
 import { useAccount, useLiveQuery, useSessionManager } from '@/session'
+import { countUnsentChanges } from '@/sync/queries'
 import { loadSyncState } from '@/sync/syncState'
 import { BlockingProperties } from './BlockingProperties'
 import { requestDeletion } from './mutations'

@@ -22,9 +22,9 @@ import {
   Text,
 } from '@/components/ui'
 import { useSignOut, VerifyEmailCard } from '@/features/auth'
-import { countUnsentChanges } from '@/sync/queries'
 import { useSyncRefreshControl } from '@/features/sync-status'
 import { useAccount, useCurrentUser, useLiveQuery } from '@/session'
+import { countUnsentChanges } from '@/sync/queries'
 import { useTheme } from '@/theme'
 import { IdentityCard } from './IdentityCard'
 import { updateProfile } from './mutations'

@@ -1,3 +1,4 @@
+import { groupBy } from '@domain/arrays'
 import { html, type SafeHtml } from '@domain/html'
 import { getWarrantyStatus } from '@domain/warranty'
 import type { Schemas } from '@/api/types'
@@ -12,7 +13,6 @@ import {
   type PdfDocument,
 } from '@/features/pdf'
 import { t } from '@/i18n'
-import { groupBy } from '@domain/arrays'
 import { formatDate } from '@/lib/dates'
 import { formatMoney, formatTotals } from '@/lib/money'
 import { getPropertyTotals, listItemIdsWithReceipt } from './queries'

@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react'
 import type { Schemas } from '@/api/types'
-import { MembersTab } from '@/features/members'
 import { DocumentsTab } from '@/features/documents'
-import { ItemsTab } from '@/features/items'
 import { InspectionsTab } from '@/features/inspections'
+import { ItemsTab } from '@/features/items'
+import { MembersTab } from '@/features/members'
 
 interface PropertyTab {
   key: 'items' | 'documents' | 'inspections' | 'members'

@@ -78,3 +78,8 @@ test('totals the value of each currency separately', async () => {
     { currency: 'GBP', hundredths: 30 },
   ])
 })
+
+test('sorts the numbers in names by value', async () => {
+  const properties = ['Flat 10', 'Flat 2'].map((name) => buildProperty({ name }))
+  expect(await listNames({ properties })).toEqual(['Flat 2', 'Flat 10'])
+})

@@ -1,10 +1,10 @@
+import { groupBy, indexById } from '@domain/arrays'
 import { buildOutline } from '@domain/inspections/outline'
 import { parseSnapshot } from '@domain/inspections/snapshot'
 import { getEntryState, type EntryState } from '@domain/inspections/summary'
 import type { Photo } from '@domain/inspections/types'
 import type { Schemas } from '@/api/types'
 import type { DatabaseReader } from '@/database/reader'
-import { groupBy, indexById } from '@domain/arrays'
 import { listUnsentIds } from '@/sync/queries'
 
 export type LocalLink = Schemas['ReviewLink'] & {

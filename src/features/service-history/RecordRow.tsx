@@ -7,10 +7,10 @@ import { formatDate } from '@/lib/dates'
 import { formatMoney } from '@/lib/money'
 import { joinDetails } from '@/lib/text'
 import { useTheme } from '@/theme'
+import { SERVICE_TYPE_ICONS } from './appearance'
 import { getRecordTitle } from './labels'
 import { getRepairCover } from './rules'
 import type { Item, ServiceRecord } from './types'
-import { SERVICE_TYPE_ICONS } from './appearance'
 
 interface RecordRowProps {
   record: ServiceRecord

@@ -6,10 +6,10 @@ import { Row, StatusChip } from '@/components/ui'
 import { formatDaysUntilDue } from '@/features/alerts'
 import { formatDate } from '@/lib/dates'
 import { joinDetails } from '@/lib/text'
+import { DUE_PERIOD_TONES } from './appearance'
 import { formatInterval } from './labels'
 import { getDuePeriod } from './rules'
 import type { ServiceSchedule } from './types'
-import { DUE_PERIOD_TONES } from './appearance'
 
 interface ScheduleRowProps {
   schedule: ServiceSchedule

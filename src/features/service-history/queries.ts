@@ -1,7 +1,7 @@
+import { indexById } from '@domain/arrays'
 import { getNextDueDate } from '@domain/serviceSchedules'
 import type { Schemas } from '@/api/types'
 import type { DatabaseReader } from '@/database/reader'
-import { indexById } from '@domain/arrays'
 import type { Item, ItemEntry, LoggedWork, Property, ServiceRecord, ServiceSchedule } from './types'
 
 export interface Provider {

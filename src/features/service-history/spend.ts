@@ -1,7 +1,7 @@
+import { groupBy } from '@domain/arrays'
 import { addCalendarMonths } from '@domain/calendarDates'
 import type { ServiceType } from '@domain/inventory'
 import { toHundredths } from '@domain/money'
-import { groupBy } from '@domain/arrays'
 import type { CurrencyTotal } from '@/lib/money'
 import type { Item, ServiceRecord } from './types'
 

@@ -1,10 +1,10 @@
 import { chooseOption, showToast } from '@/components/ui'
+import { listEditableProperties } from '@/database/propertyQueries'
 import type { DatabaseReader } from '@/database/reader'
 import { t } from '@/i18n'
 import { joinDetails } from '@/lib/text'
 import { useAccount, useLiveQuery } from '@/session'
 import { listPropertyItems } from './queries'
-import { listEditableProperties } from '@/database/propertyQueries'
 import type { Property } from './types'
 
 async function chooseItemId(

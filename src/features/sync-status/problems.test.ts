@@ -1,6 +1,6 @@
+import { strFromU8, unzipSync } from 'fflate'
 import { buildProperty, openTestAccount, stubServer } from '@test/testAccount'
 import { JPEG_BYTES } from '@test/testPlatform'
-import { strFromU8, unzipSync } from 'fflate'
 import { buildTemplateContent } from '@domain/inspections/drafts'
 import { createId } from '@/lib/ids'
 import { listWrites } from '@/sync/outboxRows'

@@ -1,6 +1,6 @@
+import { groupBy } from '@domain/arrays'
 import type { DatabaseReader } from '@/database/reader'
 import { syncedTables, type TableName } from '@/database/records'
-import { groupBy } from '@domain/arrays'
 import { findDependants } from '@/sync/dependencies'
 import { listWrites } from '@/sync/outboxRows'
 import { IS_OFFERED, listCopies, type RecordCopy } from '@/sync/recovery'

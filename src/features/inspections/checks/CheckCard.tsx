@@ -18,8 +18,8 @@ import { deleteRow } from '../mutations/rows'
 import { EarlierEvidence } from '../photos/EarlierEvidence'
 import { CameraButton, PhotoStrip } from '../photos/PhotoStrip'
 import { useRowEditor } from '../useRowEditor'
-import { AlarmResult, KeyCounts, MeterReading } from './checkResults'
 import { CheckDetails } from './CheckDetails'
+import { AlarmResult, KeyCounts, MeterReading } from './checkResults'
 
 const RESULT_EDITORS = { meter: MeterReading, key: KeyCounts, alarm: AlarmResult }
 

@@ -2,8 +2,8 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { chooseOption, Screen } from '@/components/ui'
-import { useLiveQuery } from '@/session'
 import { listEditableProperties } from '@/database/propertyQueries'
+import { useLiveQuery } from '@/session'
 import { InspectionList } from './InspectionList'
 
 export function DraftsScreen(): ReactElement {

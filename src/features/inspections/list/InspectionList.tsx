@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
-import Plus from 'lucide-react-native/icons/plus'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
+import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'

@@ -1,6 +1,6 @@
-import { MAX_ENTRIES_PER_REPORT } from '@domain/limits'
 import { buildDraft } from '@test/builders/drafts'
 import { openTestAccount } from '@test/testAccount'
+import { MAX_ENTRIES_PER_REPORT } from '@domain/limits'
 import { listWrites } from '@/sync/outboxRows'
 import { loadDraftRows } from '../../reports/queries'
 import { listInspections } from '../queries'

@@ -1,6 +1,6 @@
+import { buildDraft } from '@test/builders/drafts'
 import { buildOutline } from '@domain/inspections/outline'
 import { pickContent } from '@domain/inspections/rows'
-import { buildDraft } from '@test/builders/drafts'
 import { listLateEdits } from './lateEdits'
 
 function listEditsAfter(editDraft) {

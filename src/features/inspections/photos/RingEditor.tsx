@@ -1,6 +1,6 @@
 import CircleMinus from 'lucide-react-native/icons/circle-minus'
-import CirclePlus from 'lucide-react-native/icons/circle-plus'
 import CircleOff from 'lucide-react-native/icons/circle-off'
+import CirclePlus from 'lucide-react-native/icons/circle-plus'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View, type GestureResponderEvent } from 'react-native'

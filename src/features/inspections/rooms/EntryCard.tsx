@@ -15,9 +15,9 @@ import { formatEarlierRating } from '../labels'
 import { EarlierEvidence } from '../photos/EarlierEvidence'
 import { CameraButton } from '../photos/PhotoStrip'
 import { useRowEditor } from '../useRowEditor'
+import { showEntryMenu } from './entryActions'
 import { EntryDetails } from './EntryDetails'
 import { EntrySummary } from './EntrySummary'
-import { showEntryMenu } from './entryActions'
 
 const CONDITION_SEGMENTS = CONDITIONS.map((value) => ({
   value,

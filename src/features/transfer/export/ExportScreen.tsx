@@ -18,12 +18,12 @@ import {
   SectionHeader,
   Text,
 } from '@/components/ui'
+import { listProperties } from '@/database/propertyQueries'
 import { useLiveQuery, useSyncStatus } from '@/session'
 import { selectIsOffline } from '@/sync/engine'
+import { countUnsentChanges } from '@/sync/queries'
 import { useTheme } from '@/theme'
 import { ExportCard } from './ExportCard'
-import { countUnsentChanges } from '@/sync/queries'
-import { listProperties } from '@/database/propertyQueries'
 import { EXPORT_FORMATS, type ExportFormat } from './requests'
 import { useShareExport } from './useShareExport'
 

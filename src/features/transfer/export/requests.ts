@@ -1,9 +1,9 @@
 import { createFileName } from '@domain/fileNames'
 import type { Schemas } from '@/api/types'
 import type { TaskControls } from '@/components/ui'
+import { formatFileSize } from '@/features/documents'
 import { t } from '@/i18n'
 import { getToday } from '@/lib/dates'
-import { formatFileSize } from '@/features/documents'
 import type { Account } from '@/sync/account'
 
 /** Each is the last segment of its API path. */
