@@ -1,7 +1,7 @@
 import { toHundredths } from '@domain/money'
 import { foldText } from '@domain/text'
 import type { Schemas } from '@/api/types'
-import { SEARCH_INDEX, toSearchText } from '../search'
+import { SEARCH_INDEX, toSearchText, toSortKey } from '../search'
 import { defineTable, numberColumn, textColumn, type TableDefinition } from '../tableDefinition'
 
 /** Sorts by name, with the items that have none last, in an order that an index can serve. */
