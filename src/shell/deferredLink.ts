@@ -1,6 +1,6 @@
-import { router } from 'expo-router'
 import { useEffect } from 'react'
 import { Linking } from 'react-native'
+import { openPath } from '@/lib/openPath'
 import { useSessionManager, useSessionState } from '@/session'
 
 /** The code screens open while signed out, so their links are never deferred. */
@@ -28,7 +28,7 @@ export function useLinkDeferral(): void {
 /** Opens the remembered link, once, when the signed-in routes mount. */
 export function useDeferredLink(): void {
   useEffect(() => {
-    if (deferredPath) router.navigate(deferredPath)
+    if (deferredPath) openPath(deferredPath)
     deferredPath = undefined
   }, [])
 }

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner, useAction } from '@/components/ui'
 import { usePlatform } from '@/platform/context'
-import { usePermission } from '@/platform/usePermission'
+import { useDevicePermission } from '@/platform/useDevicePermission'
 
 export function PermissionBanner(): ReactElement | null {
   const { t } = useTranslation()
   const { notifications, openSystemSettings } = usePlatform()
-  const { status, request } = usePermission(notifications)
+  const { status, request } = useDevicePermission(notifications)
   const isDenied = status === 'denied'
   const { run } = useAction(() => (isDenied ? openSystemSettings() : request()))
   if (!status || status === 'granted') return null

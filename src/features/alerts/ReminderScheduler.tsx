@@ -1,10 +1,10 @@
-import { router } from 'expo-router'
 import pLimit from 'p-limit'
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
+import { openPath } from '@/lib/openPath'
 import { useToday } from '@/lib/useToday'
 import { usePlatform } from '@/platform/context'
-import { usePermission } from '@/platform/usePermission'
+import { useDevicePermission } from '@/platform/useDevicePermission'
 import { useLiveQuery } from '@/session'
 import { listDueDateSummaries } from './queries'
 import { reconcileReminders } from './reconcileReminders'
@@ -13,7 +13,7 @@ import { computeReminderSchedule } from './reminderSchedule'
 /** Keeps the phone's pending reminders equal to the account's records, and opens a tapped one. */
 export function ReminderScheduler(): null {
   const { notifications, reportCrash } = usePlatform()
-  const { status } = usePermission(notifications)
+  const { status } = useDevicePermission(notifications)
   const summaries = useLiveQuery(listDueDateSummaries, useToday())
   const [runExclusively] = useState(() => pLimit(1))
 
@@ -40,6 +40,6 @@ export function ReminderScheduler(): null {
     }
   }, [notifications, reportCrash, runExclusively, status, summaries])
 
-  useEffect(() => notifications.subscribeToTaps((path) => router.navigate(path)), [notifications])
+  useEffect(() => notifications.subscribeToTaps(openPath), [notifications])
   return null
 }

@@ -1,7 +1,7 @@
 import { ALERT_GROUPS } from '@domain/alerts'
 import { useToday } from '@/lib/useToday'
 import { usePlatform } from '@/platform/context'
-import { usePermission } from '@/platform/usePermission'
+import { useDevicePermission } from '@/platform/useDevicePermission'
 import { useLiveQuery } from '@/session'
 import { countAlerts, sumAlertCounts } from './queries'
 
@@ -18,7 +18,7 @@ export function useAlertBadgeCount(): number {
  */
 export function useReminderPermissionPrompt(): () => Promise<void> {
   const { notifications, reportCrash } = usePlatform()
-  const { status, request } = usePermission(notifications)
+  const { status, request } = useDevicePermission(notifications)
   return async () => {
     if (status === 'undetermined') await request().catch(reportCrash)
   }

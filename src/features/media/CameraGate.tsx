@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { EmptyState } from '@/components/ui'
 import { usePlatform } from '@/platform/context'
-import { usePermission } from '@/platform/usePermission'
+import { useDevicePermission } from '@/platform/useDevicePermission'
 import { useTheme } from '@/theme'
 
 /** Asks for the camera permission, and shows its children only once that is granted. */
@@ -12,7 +12,7 @@ export function CameraGate({ children }: { children: ReactNode }): ReactElement 
   const { t } = useTranslation()
   const { tw } = useTheme()
   const { camera, openSystemSettings } = usePlatform()
-  const { status, request } = usePermission(camera)
+  const { status, request } = useDevicePermission(camera)
   useEffect(() => void request(), [request])
 
   if (!status) return null

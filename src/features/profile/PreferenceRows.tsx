@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/components/ui'
 import { usePlatform } from '@/platform/context'
-import { usePermission } from '@/platform/usePermission'
+import { useDevicePermission } from '@/platform/useDevicePermission'
 import { useAccount, useCurrentUser } from '@/session'
 import { THEME_PREFERENCES, useTheme } from '@/theme'
 import { updateProfile } from './mutations'
@@ -28,7 +28,7 @@ const PERMISSION_TONES = {
 function NotificationRow(): ReactElement {
   const { t } = useTranslation()
   const { notifications, openSystemSettings } = usePlatform()
-  const { status, request } = usePermission(notifications)
+  const { status, request } = useDevicePermission(notifications)
   return (
     <Row
       icon={Bell}

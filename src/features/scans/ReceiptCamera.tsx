@@ -10,7 +10,7 @@ import { Icon, Text, Touchable, useAction } from '@/components/ui'
 import { ShutterButton, TorchButton } from '@/features/media'
 import { usePlatform } from '@/platform/context'
 import type { ViewfinderHandle } from '@/platform/types'
-import { usePermission } from '@/platform/usePermission'
+import { useDevicePermission } from '@/platform/useDevicePermission'
 import { useTheme } from '@/theme'
 import { useReceiptSources } from './useReceiptSources'
 
@@ -163,7 +163,7 @@ function LiveCamera(): ReactElement {
 /** The camera runs only while the Scan tab is in front. The library and PDFs need no permission. */
 export function ReceiptCamera(): ReactElement {
   const { tw } = useTheme()
-  const { status, request } = usePermission(usePlatform().camera)
+  const { status, request } = useDevicePermission(usePlatform().camera)
   const isFocused = useIsFocused()
   const minHeight = useWindowDimensions().height * WINDOW_HEIGHT_SHARE
   return (

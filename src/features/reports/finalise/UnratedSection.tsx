@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { router, type Href } from 'expo-router'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -11,7 +11,7 @@ const MAX_LISTED_NAMES = 4
 interface Gap {
   title: string
   names: string[]
-  path: string
+  path: Href
 }
 
 function GapRow({ title, names, path }: Gap): ReactElement {
@@ -48,14 +48,14 @@ export function UnratedSection({
     names: entries
       .filter(({ entry }) => !entry.continues_id && !isEntryChecked(entry))
       .map(({ entry }) => entry.element),
-    path: `/inspections/${snapshot.id}/rooms/${room.id}`,
+    path: `/inspections/${snapshot.id}/rooms/${room.id}` as const,
   }))
   const checkGaps = (['meter', 'key', 'alarm'] as const).map((kind) => ({
     title: t(`reports.${kind}s`),
     names: outline[`${kind}s`]
       .filter(({ check }) => !isCheckComplete(check, outline.isComparison))
       .map(({ check }) => check.name),
-    path: `/inspections/${snapshot.id}/checks/${kind}`,
+    path: `/inspections/${snapshot.id}/checks/${kind}` as const,
   }))
   const gaps = [...roomGaps, ...checkGaps].filter(({ names }) => names.length > 0)
 

@@ -14,7 +14,7 @@ const useRequestCount = create(() => 0)
  * Reads the status again after any component's request, and on return to the foreground, since it
  * can change in Settings.
  */
-export function usePermission(gate: PermissionGate): PermissionState {
+export function useDevicePermission(gate: PermissionGate): PermissionState {
   const [status, setStatus] = useState<PermissionStatus>()
   const requestCount = useRequestCount()
 
