@@ -15,6 +15,9 @@ const METRO_PORT = 8081
 const PREVIEW_PORT = 8082
 const PREVIEW_HOST_PORT = 8083
 
+// The project uses no Expo account or hosted service, so Metro starts without the internet.
+const EXPO_SETTINGS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
+
 function findLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat()
   return (
@@ -66,13 +69,13 @@ async function startDevelopment(): Promise<void> {
         name: 'metro',
         cwd: PROJECT_DIRECTORY,
         command: `npx expo start --dev-client --port ${METRO_PORT}`,
-        env: { EXPO_PUBLIC_API_URL: phoneApiUrl },
+        env: { ...EXPO_SETTINGS, EXPO_PUBLIC_API_URL: phoneApiUrl },
       },
       {
         name: 'preview',
         cwd: PREVIEW_DIRECTORY,
         command: `npx expo start --web --localhost --port ${PREVIEW_PORT}`,
-        env: { BROWSER: 'none', EXPO_PUBLIC_PREVIEW_HOST_URL: previewHost.url },
+        env: { ...EXPO_SETTINGS, BROWSER: 'none', EXPO_PUBLIC_PREVIEW_HOST_URL: previewHost.url },
       },
     ],
     { killOthersOn: ['failure', 'success'] },
