@@ -191,7 +191,8 @@ const sharingActions = {
     'handovers',
     'hand_over',
     async (handover, { account }) => {
-      await cancelHandover(account, handover)
+      if ((await cancelHandover(account, handover)) === 'discarded')
+        return expectDelete(handover.id)
       return expectFields(handover.id, { status: 'cancelled' })
     },
     ({ status }) => status === 'pending',
