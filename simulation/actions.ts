@@ -152,10 +152,11 @@ const inspectionActions = {
 const sharingActions = {
   invite: withRecord('properties', 'manage_members', async (property, context) => {
     const { account, random, otherUser, marker } = context
-    const memberships = await account.database.list('memberships', 'where scope_id = ?', [
-      property.id,
-    ])
-    if (memberships.some(({ invite_email }) => invite_email === otherUser.email)) return undefined
+    const findMembership = async () =>
+      (await account.database.list('memberships', 'where scope_id = ?', [property.id])).find(
+        ({ invite_email }) => invite_email === otherUser.email,
+      )
+    if (await findMembership()) return undefined
     await sendInvite(account, {
       email: otherUser.email,
       role: random.pickElement(ROLES),
@@ -163,7 +164,7 @@ const sharingActions = {
       properties: [property],
       groupName: null,
     })
-    return expectValue(marker, marker)
+    return expectValue((await findMembership()).id, marker)
   }),
   changeRole: withColleague(async (membership, { account, random }) => {
     const role = random.pickElement(ROLES)
